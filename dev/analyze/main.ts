@@ -1,0 +1,22 @@
+// Reads one JSON job per line on standard input and prints one JSON answer per line.
+import { createInterface } from 'node:readline';
+import { jobSchema, type Job } from './job';
+
+const HANDLERS: Partial<Record<string, (job: Job) => object>> = {};
+
+function answerJob(line: string): object {
+  const job = jobSchema.parse(JSON.parse(line));
+  const handler = HANDLERS[job.mode];
+  if (!handler) {
+    throw new Error(
+      `Unknown mode "${job.mode}"; expected one of ${Object.keys(HANDLERS).join(', ')}`,
+    );
+  }
+  return handler(job);
+}
+
+createInterface({ input: process.stdin }).on('line', line => {
+  if (line.trim()) {
+    console.log(JSON.stringify(answerJob(line)));
+  }
+});
