@@ -5,6 +5,7 @@ export const MAX_REPLY_LENGTH = 16_000;
 export const MAX_SUMMARY_LENGTH = 16_000;
 export const MAX_PHOTO_BASE64_LENGTH = 1_500_000;
 
+const MAX_REQUEST_MESSAGE_COUNT = 5_000;
 const MAX_HISTORY_MESSAGE_COUNT = 40;
 const MAX_HISTORY_TEXT_LENGTH = 24_000;
 
@@ -46,8 +47,11 @@ export const chatAttachmentSchema = z.discriminatedUnion('type', [
 export const chatRequestSchema = z.strictObject({
   installId: z.guid(),
   kind: chatKindSchema,
+  // The count is checked first, so an oversized array is not validated item by item.
   messages: z
-    .array(requestMessageSchema)
+    .array(z.unknown())
+    .max(MAX_REQUEST_MESSAGE_COUNT, { abort: true })
+    .pipe(z.array(requestMessageSchema))
     .refine(
       messages => messages[messages.length - 1]?.role === 'user',
       'Expected the last message to have role "user"',
