@@ -27,10 +27,10 @@ export interface CaptureListener {
   /** A call or another app has the microphone. `onStream` follows if it is returned. */
   onInterruption(): void;
   /** Capture has failed and delivers no more blocks. `stop` must still be called. */
-  onError(error: Error): void;
+  onError(error: unknown): void;
 }
 
-/** The one recorder. Calls must not overlap; Microphone serializes them. */
+/** The one recorder. Calls must not overlap; `createMicrophone` serializes them. */
 export interface AudioSource {
   /** Rejects if capture cannot start, in which case nothing is left to stop. */
   start(profile: CaptureProfile, listener: CaptureListener): Promise<void>;
