@@ -30,12 +30,17 @@ export const CHORD_TYPES = [
 
 export type ChordType = (typeof CHORD_TYPES)[number];
 
-export interface Chord {
+/** A chord of any type in tonal's dictionary, such as one typed into a song. */
+export interface DictionaryChord {
   /** Pitch class, 0 (C) to 11 (B). */
   root: number;
-  type: ChordType;
+  type: string;
   /** Pitch class of the lowest note; absent or equal to `root` in root position. */
   bass?: number;
+}
+
+export interface Chord extends DictionaryChord {
+  type: ChordType;
 }
 
 const IRREGULAR_SUFFIXES: Partial<Record<ChordType, string>> = {
@@ -45,18 +50,21 @@ const IRREGULAR_SUFFIXES: Partial<Record<ChordType, string>> = {
 };
 
 /** Intervals in tonal's notation, such as "3m", root first. */
-export function getChordIntervals(type: ChordType): string[] {
+export function getChordIntervals(type: string): string[] {
   return ChordDictionary.get(type).intervals;
 }
 
 /** Root first, then in ascending order of interval. Ignores `chord.bass`. */
-export function getChordPitchClasses(chord: Chord): number[] {
+export function getChordPitchClasses(chord: DictionaryChord): number[] {
   return getChordIntervals(chord.type).map(interval =>
     toPitchClass(chord.root + intervalToSemitones(interval)),
   );
 }
 
-export function spellChord(chord: Chord, accidentals: Accidentals): Tone[] {
+export function spellChord(
+  chord: DictionaryChord,
+  accidentals: Accidentals,
+): Tone[] {
   return spellTones(chord.root, getChordIntervals(chord.type), accidentals);
 }
 

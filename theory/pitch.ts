@@ -1,4 +1,5 @@
 export const SEMITONES_PER_OCTAVE = 12;
+export const PITCH_CLASSES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
 
 const CENTS_PER_OCTAVE = 1200;
 const A4_MIDI = 69;
