@@ -1,0 +1,12 @@
+import { MAX_BPM, MIN_BPM } from '../audio/rhythm/tempo';
+import { defineUnit, type NumberSpec } from '../text/units';
+import { createNumberSchema } from './fields';
+
+export const BPM_SPEC: NumberSpec = {
+  min: MIN_BPM,
+  max: MAX_BPM,
+  decimals: 0,
+  unit: defineUnit('BPM'),
+};
+
+export const bpmSchema = createNumberSchema(BPM_SPEC);
