@@ -81,13 +81,11 @@ export function computeFingeringCost(
   let cost =
     placements.length * SHAPE_COSTS.perFinger +
     placements.filter(isBarre).length * SHAPE_COSTS.barre +
-    measureStretch(placements) * SHAPE_COSTS.stretch;
+    measureStretch(placements) * SHAPE_COSTS.stretch +
+    computeSplitCost(placements);
   if (highestFret - placements[0].fret + 1 === REACH_FRETS) {
     cost += SHAPE_COSTS.fullReach;
     cost += hasCrossNeckReach(placements) ? SHAPE_COSTS.crossNeckReach : 0;
-  }
-  if (hasSplitLowestFret(placements)) {
-    cost += SHAPE_COSTS.splitLowestFret;
   }
   if (highestFret > getOpenPositionLimit(frets.length) && frets.includes(0)) {
     cost += SHAPE_COSTS.openCourseAwayFromNut;
