@@ -1,8 +1,12 @@
 // Reads one JSON job per line on standard input and prints one JSON answer per line.
 import { createInterface } from 'node:readline';
 import { jobSchema, type Job } from './job';
+import { analyzeSingle, analyzeStrum } from './tuner';
 
-const HANDLERS: Partial<Record<string, (job: Job) => object>> = {};
+const HANDLERS: Partial<Record<string, (job: Job) => object>> = {
+  strum: analyzeStrum,
+  single: analyzeSingle,
+};
 
 function answerJob(line: string): object {
   const job = jobSchema.parse(JSON.parse(line));

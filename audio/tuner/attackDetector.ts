@@ -1,0 +1,43 @@
+// Beating strings swell and fade, so a hop is compared with the loudest of several before it.
+const COMPARED_HOP_COUNT = 5;
+const MIN_POWER_RISE = 2.2;
+// About one step of a 16-bit converter.
+const MIN_POWER = 1e-9;
+
+/** Detects a sudden rise in loudness, or in brightness for a pluck over ringing strings. */
+export class AttackDetector {
+  /** The mean square of the latest hop. */
+  power = 0;
+  private readonly recentPowers = new Array<number>(COMPARED_HOP_COUNT).fill(0);
+  private readonly recentSlopePowers = [...this.recentPowers];
+  private hopCount = 0;
+
+  detectAttack(hop: Float64Array): boolean {
+    const { length } = hop;
+    let energy = 0;
+    let slopeEnergy = 0;
+    let previous = hop[0];
+    for (let index = 0; index < length; index++) {
+      const sample = hop[index];
+      energy += sample * sample;
+      slopeEnergy += (sample - previous) * (sample - previous);
+      previous = sample;
+    }
+
+    const power = energy / length;
+    const slopePower = slopeEnergy / length;
+    const hasRisen =
+      power > MIN_POWER_RISE * this.getRecentPower() ||
+      slopePower > MIN_POWER_RISE * Math.max(...this.recentSlopePowers);
+    const slot = this.hopCount++ % COMPARED_HOP_COUNT;
+    this.recentPowers[slot] = power;
+    this.recentSlopePowers[slot] = slopePower;
+    this.power = power;
+    return hasRisen && power > MIN_POWER;
+  }
+
+  /** The highest `power` of the last few hops. */
+  getRecentPower(): number {
+    return Math.max(...this.recentPowers);
+  }
+}

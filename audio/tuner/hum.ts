@@ -1,0 +1,40 @@
+import type { Peak } from './peakFinder';
+
+const MAINS_FREQUENCIES_HZ = [50, 60];
+const MAX_HUM_HARMONIC = 10;
+const TOLERANCE_HZ = 0.7;
+// A peak this much stronger than the hum measured before the attack is a string.
+const MAX_HUM_POWER_RISE = 3;
+
+export function isMainsHarmonic(frequencyHz: number): boolean {
+  return MAINS_FREQUENCIES_HZ.some(mainsHz => {
+    const harmonic = Math.round(frequencyHz / mainsHz);
+    return (
+      harmonic <= MAX_HUM_HARMONIC &&
+      Math.abs(frequencyHz - harmonic * mainsHz) < TOLERANCE_HZ
+    );
+  });
+}
+
+/** The power of the hum within `radiusHz` of `frequencyHz`. */
+export function findHumPower(
+  humPeaks: readonly Peak[],
+  frequencyHz: number,
+  radiusHz: number,
+): number {
+  return (
+    humPeaks.find(hum => Math.abs(hum.frequencyHz - frequencyHz) < radiusHz)
+      ?.power ?? 0
+  );
+}
+
+export function removeHum(
+  peaks: readonly Peak[],
+  humPeaks: readonly Peak[],
+): Peak[] {
+  return peaks.filter(
+    ({ frequencyHz, power }) =>
+      power >
+      MAX_HUM_POWER_RISE * findHumPower(humPeaks, frequencyHz, TOLERANCE_HZ),
+  );
+}
