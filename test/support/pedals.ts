@@ -1,0 +1,26 @@
+import {
+  CATEGORY_LABELS,
+  type Pedal,
+  type PedalCategory,
+} from '../../model/pedal';
+
+export function createPedal(overrides: Partial<Pedal> = {}): Pedal {
+  return {
+    id: 'pedal',
+    boardId: 'board',
+    position: 0,
+    name: CATEGORY_LABELS[overrides.category ?? 'drive'],
+    category: 'drive',
+    currentMa: 10,
+    voltage: 9,
+    currentSource: 'entered',
+    ...overrides,
+  };
+}
+
+/** Each pedal's id is its index. */
+export function createChain(categories: PedalCategory[]): Pedal[] {
+  return categories.map((category, position) =>
+    createPedal({ id: String(position), position, category }),
+  );
+}
