@@ -1,4 +1,4 @@
-import type { DictionaryChord } from './chords';
+import { getChordKey, type DictionaryChord } from './chords';
 import {
   getCourseMidis,
   getCourses,
@@ -7,7 +7,11 @@ import {
   type NeckNote,
 } from './courses';
 import { assignFingers, type FingerPlacement, type Frets } from './fingering';
-import { computeFingeringCost } from './shapeCost';
+import {
+  computeFingeringCost,
+  computeMinFingeringCost,
+  computeSpanCost,
+} from './shapeCost';
 import type { TuningLayout } from './tuning';
 import { createVoicingRules, type VoicingRules } from './voicingRules';
 import { VoicingSearch } from './voicingSearch';
@@ -49,6 +53,23 @@ function insertShape(
   return better.concat(candidate, worse).slice(0, MAX_SHAPES_PER_BASE_FRET);
 }
 
+/** Returns null when `frets` is unplayable or costs `costLimit` or more. */
+function createShape(
+  frets: Frets,
+  voicingCost: number,
+  costLimit: number,
+): ChordShape | null {
+  if (voicingCost + computeMinFingeringCost(frets) >= costLimit) {
+    return null;
+  }
+  const placements = assignFingers(frets);
+  if (!placements) {
+    return null;
+  }
+  const cost = voicingCost + computeFingeringCost(placements);
+  return cost < costLimit ? { frets: frets.slice(), placements, cost } : null;
+}
+
 function findShapesAtBaseFret(
   rules: VoicingRules,
   baseFret: number,
@@ -57,17 +78,14 @@ function findShapesAtBaseFret(
   let shapes: ChordShape[] = [];
   let costLimit = maxCost;
   new VoicingSearch(rules, baseFret, maxCost, (frets, voicingCost) => {
-    const placements = assignFingers(frets);
-    if (placements) {
-      const cost = voicingCost + computeFingeringCost(frets, placements);
-      if (cost < costLimit) {
-        shapes = insertShape(shapes, {
-          frets: frets.slice(),
-          placements,
-          cost,
-        });
-        costLimit = shapes[MAX_SHAPES_PER_BASE_FRET - 1]?.cost ?? maxCost;
-      }
+    const shape = createShape(
+      frets,
+      voicingCost + computeSpanCost(frets, baseFret),
+      costLimit,
+    );
+    if (shape) {
+      shapes = insertShape(shapes, shape);
+      costLimit = shapes[MAX_SHAPES_PER_BASE_FRET - 1]?.cost ?? maxCost;
     }
     return costLimit;
   }).run();
@@ -89,6 +107,18 @@ export function findChordShapes(
       .slice(0, MAX_SHAPE_COUNT);
   }
   return shapes;
+}
+
+/** Returns a memoized lookup, so that editing a song searches only its new chords. */
+export function createBestShapeLookup(tuning: TuningLayout) {
+  const shapesByKey = new Map<string, ChordShape | undefined>();
+  return (chord: DictionaryChord): ChordShape | undefined => {
+    const key = getChordKey(chord);
+    if (!shapesByKey.has(key)) {
+      shapesByKey.set(key, findChordShapes(chord, tuning)[0]);
+    }
+    return shapesByKey.get(key);
+  };
 }
 
 /** The MIDI numbers that `shape` sounds, in strumming order. */

@@ -1,5 +1,5 @@
 import { Interval, Note } from 'tonal';
-import { getChordIntervals, type DictionaryChord } from './chords';
+import { getChordIntervals, getChordKey, type DictionaryChord } from './chords';
 import { parseChordSymbols, type ChordSymbol } from './chordSymbols';
 import { formatAccidentals, type Accidentals } from './notes';
 import { toPitchClass } from './pitch';
@@ -14,7 +14,7 @@ export interface NamedChord {
 export function findChordsInText(text: string): NamedChord[] {
   const chordsByKey = new Map<string, NamedChord>();
   for (const { symbol, chord } of parseChordSymbols(text)) {
-    const key = [chord.root, chord.type, chord.bass].join();
+    const key = getChordKey(chord);
     if (!chordsByKey.has(key)) {
       chordsByKey.set(key, { symbol, chord });
     }

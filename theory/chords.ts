@@ -80,3 +80,12 @@ export function formatChord(chord: Chord, accidentals: Accidentals): string {
     findTone(tones, bass)?.name ?? formatPitchClass(bass, accidentals);
   return `${symbol}/${bassName}`;
 }
+
+/** A map key that is equal for equal chords, however they are spelled. */
+export function getChordKey({
+  root,
+  type,
+  bass = root,
+}: DictionaryChord): string {
+  return `${root}:${type}/${bass}`;
+}

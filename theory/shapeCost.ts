@@ -52,9 +52,10 @@ function computeSplitCost(placements: FingerPlacement[]): number {
 
 /** A barre with the little finger across the neck from another finger, as in 431112. */
 function hasCrossNeckReach(placements: FingerPlacement[]): boolean {
-  const { firstCourse } = placements[placements.length - 1];
+  const { firstCourse, fret } = placements[placements.length - 1];
   return (
     isBarre(placements[0]) &&
+    fret - placements[0].fret + 1 === REACH_FRETS &&
     placements
       .slice(1)
       .some(
@@ -69,28 +70,40 @@ function getOpenPositionLimit(courseCount: number): number {
   return courseCount > 4 ? 3 : 4;
 }
 
-/** The part of a shape's cost that depends on the hand rather than the sound. */
-export function computeFingeringCost(
-  frets: Frets,
-  placements: FingerPlacement[],
-): number {
+/** The cost of the frets' spread, known before any finger is assigned. */
+export function computeSpanCost(frets: Frets, baseFret: number): number {
+  let highestFret = 0;
+  for (let course = 0; course < frets.length; course++) {
+    highestFret = Math.max(highestFret, frets[course] ?? 0);
+  }
+  const isFullReach = highestFret - baseFret + 1 === REACH_FRETS;
+  const hasDistantOpenCourse =
+    highestFret > getOpenPositionLimit(frets.length) && frets.includes(0);
+  return (
+    (isFullReach ? SHAPE_COSTS.fullReach : 0) +
+    (hasDistantOpenCourse ? SHAPE_COSTS.openCourseAwayFromNut : 0)
+  );
+}
+
+/** A lower bound of `computeFingeringCost`: each stopped fret needs a finger. */
+export function computeMinFingeringCost(frets: Frets): number {
+  const distinctFrets = frets.filter(
+    (fret, course) => fret && frets.indexOf(fret) === course,
+  );
+  return distinctFrets.length * SHAPE_COSTS.perFinger;
+}
+
+export function computeFingeringCost(placements: FingerPlacement[]): number {
   if (placements.length === 0) {
     return 0;
   }
-  const highestFret = placements[placements.length - 1].fret;
-  let cost =
+  return (
     placements.length * SHAPE_COSTS.perFinger +
     placements.filter(isBarre).length * SHAPE_COSTS.barre +
     measureStretch(placements) * SHAPE_COSTS.stretch +
-    computeSplitCost(placements);
-  if (highestFret - placements[0].fret + 1 === REACH_FRETS) {
-    cost += SHAPE_COSTS.fullReach;
-    cost += hasCrossNeckReach(placements) ? SHAPE_COSTS.crossNeckReach : 0;
-  }
-  if (highestFret > getOpenPositionLimit(frets.length) && frets.includes(0)) {
-    cost += SHAPE_COSTS.openCourseAwayFromNut;
-  }
-  return cost;
+    computeSplitCost(placements) +
+    (hasCrossNeckReach(placements) ? SHAPE_COSTS.crossNeckReach : 0)
+  );
 }
 
 export interface MutingContext {

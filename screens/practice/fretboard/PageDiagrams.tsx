@@ -1,0 +1,34 @@
+import type { DotLabelMode } from '../../../controls/neck/neckContent';
+import { NeckDiagram } from '../../../controls/NeckDiagram';
+import { NeckOverview } from '../../../controls/NeckOverview';
+import { Text } from '../../../controls/Text';
+import { MAX_FRET } from '../../../theory/courses';
+import type { FretboardPage } from './fretboardPages';
+
+const WHOLE_NECK = { firstFret: 1, lastFret: MAX_FRET };
+
+interface PageDiagramsProps {
+  title: string;
+  page: FretboardPage;
+  labelMode: DotLabelMode;
+}
+
+export function PageDiagrams({ title, page, labelMode }: PageDiagramsProps) {
+  const { label, content, isWholeNeck } = page;
+  return (
+    <>
+      <NeckDiagram
+        title={`${title}, ${label}`}
+        content={content}
+        labelMode={labelMode}
+        fretRange={isWholeNeck ? WHOLE_NECK : undefined}
+      />
+      {!isWholeNeck && <NeckOverview content={content} />}
+      {content.tuning.isFretless && (
+        <Text variant="caption" color="dim" align="center">
+          No frets here: stop each note on the dashed line just past its dot.
+        </Text>
+      )}
+    </>
+  );
+}
