@@ -10,5 +10,5 @@ export interface DatePickerProps {
   onCancel(): void;
 }
 
-/** The platform's modal date picker. It is open while it is mounted. */
+/** The platform's modal date picker. It opens on mount; unmount it from either callback. */
 export type DatePicker = ComponentType<DatePickerProps>;

@@ -1,6 +1,7 @@
 /**
  * A path relative to one of the app's two storage roots. Absolute paths are
  * never stored, because the iOS container path changes between app updates.
+ * Names must not contain `:`, which Android's file module parses as a URI scheme.
  */
 export type FilePath = `${'documents' | 'cache'}/${string}`;
 
