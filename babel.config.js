@@ -5,4 +5,8 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Metro implements import() itself; Jest's CommonJS runtime does not.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

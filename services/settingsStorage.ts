@@ -1,0 +1,39 @@
+import { settingsSchema, type Settings } from '../model/settings';
+import type { KeyValueStore } from './KeyValueStore';
+
+const SETTING_KEYS = Object.keys(settingsSchema.shape);
+
+function parseStoredValue(json: string | null): unknown {
+  try {
+    return json === null ? undefined : JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Stores each setting as JSON under its own key. */
+export function saveSettings(
+  store: KeyValueStore,
+  changes: Partial<Settings>,
+): Promise<void> {
+  const entries = Object.entries(changes).map(([key, value]) => [
+    key,
+    JSON.stringify(value),
+  ]);
+  return store.setMany(Object.fromEntries(entries));
+}
+
+export async function loadSettings(store: KeyValueStore): Promise<Settings> {
+  const storedJson = await store.getMany(SETTING_KEYS);
+  const stored = Object.fromEntries(
+    SETTING_KEYS.map(key => [key, parseStoredValue(storedJson[key])]),
+  );
+  const settings = settingsSchema.parse(stored);
+  if (settings.installId !== stored.installId) {
+    // A full disk must not block start-up; the next load generates another id.
+    await saveSettings(store, { installId: settings.installId }).catch(
+      () => {},
+    );
+  }
+  return settings;
+}
