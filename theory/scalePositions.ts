@@ -145,11 +145,13 @@ export function findScalePositions(
   return positions.sort((a, b) => a.firstFret - b.firstFret);
 }
 
-/** The distinct pitches of `notes`, ascending from the lowest root to the highest note. */
+/** The distinct pitches of `notes` in ascending order, from root to root if they span an octave. */
 export function getScaleRunMidis(notes: NeckNote[], root: number): number[] {
   const midis = Array.from(new Set(notes.map(note => note.midi))).sort(
     (a, b) => a - b,
   );
-  const rootIndex = midis.findIndex(midi => toPitchClass(midi) === root);
-  return midis.slice(Math.max(rootIndex, 0));
+  const roots = midis.filter(midi => toPitchClass(midi) === root);
+  return roots.length < 2
+    ? midis
+    : midis.filter(midi => midi >= roots[0] && midi <= roots[roots.length - 1]);
 }

@@ -1,5 +1,10 @@
 import { ScaleType as ScaleDictionary } from 'tonal';
-import { getChordPitchClasses, type Chord, type ChordType } from './chords';
+import {
+  getChordIntervals,
+  getChordPitchClasses,
+  type Chord,
+  type ChordType,
+} from './chords';
 import type { Accidentals } from './notes';
 import { toPitchClass } from './pitch';
 import { intervalToSemitones, spellTones, type Tone } from './spelling';
@@ -76,14 +81,19 @@ export function formatScale(scale: Scale, accidentals: Accidentals): string {
 
 /**
  * Scales on the chord's root, best first: the conventional choices, then every
- * other scale that contains all the chord's tones.
+ * other scale that contains all the chord's tones and no clashing major third.
  */
 export function findScalesForChord(chord: Chord): Scale[] {
   const { root } = chord;
   const chordPitchClasses = getChordPitchClasses(chord);
+  const hasMinorThird = getChordIntervals(chord.type).includes('3m');
   const supersetTypes = SCALE_TYPES.filter(type => {
     const scalePitchClasses = getScalePitchClasses({ root, type });
-    return chordPitchClasses.every(tone => scalePitchClasses.includes(tone));
+    const hasClash = hasMinorThird && getScaleIntervals(type).includes('3M');
+    return (
+      !hasClash &&
+      chordPitchClasses.every(tone => scalePitchClasses.includes(tone))
+    );
   });
   const types = new Set([
     ...PREFERRED_SCALE_TYPES[chord.type],
