@@ -1,0 +1,50 @@
+import { useSelection } from '../contexts/useSelection';
+import { useNavigation } from '@react-navigation/native';
+import { PickerTrigger } from './PickerTrigger';
+
+const NO_INSTRUMENT = { value: 'none', label: 'No instrument' };
+const ADD_INSTRUMENT = { value: 'add', label: 'Add an instrument…' };
+
+export function InstrumentPicker() {
+  const navigation = useNavigation();
+  const { instrument, instruments, selectInstrument } = useSelection();
+  const options = instrument
+    ? instruments.map(({ id, name }) => ({ value: id, label: name }))
+    : [NO_INSTRUMENT];
+
+  function selectOption(value: string) {
+    if (value === ADD_INSTRUMENT.value) {
+      navigation.navigate('InstrumentEditor', {});
+    } else {
+      selectInstrument(value);
+    }
+  }
+
+  return (
+    <PickerTrigger
+      icon="guitar-electric"
+      label="Instrument"
+      options={[...options, ADD_INSTRUMENT]}
+      value={instrument?.id ?? NO_INSTRUMENT.value}
+      displayText={instrument?.name ?? 'Instrument'}
+      onChange={selectOption}
+    />
+  );
+}
+
+export function TuningPicker() {
+  const { tuning, compatibleTunings, selectTuning } = useSelection();
+  return (
+    <PickerTrigger
+      icon="music-accidental-sharp"
+      label="Tuning"
+      options={compatibleTunings.map(({ id, name, family }) => ({
+        value: id,
+        label: `${name} · ${family}`,
+      }))}
+      value={tuning.id}
+      displayText={tuning.name}
+      onChange={selectTuning}
+    />
+  );
+}

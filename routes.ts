@@ -1,0 +1,49 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ChatParams } from './model/chat';
+import type { ChatKind } from './model/chatRequest';
+import type { Chord } from './theory/chords';
+import type { Scale } from './theory/scales';
+
+/** Every tab's stack registers all routes, so Back always returns to the calling screen. */
+export type RouteParams = {
+  BoardEditor: { boardId?: string };
+  Board: { boardId: string };
+  Boards: undefined;
+  PedalEditor: { boardId: string; pedalId?: string };
+
+  Chat: ChatParams;
+  ChatThreads: { kind: ChatKind };
+
+  More: undefined;
+
+  Bench: undefined;
+  ChordId: undefined;
+  Data: undefined;
+  Fretboard: { scale: Scale } | { chord: Chord } | undefined;
+  Guide: { guideId: string };
+  Guides: undefined;
+  InstrumentEditor: { instrumentId?: string };
+  Instruments: undefined;
+  Intonation: undefined;
+  LockIn: undefined;
+  Metronome: { bpm: number } | undefined;
+  Practice: undefined;
+  Room: undefined;
+  Sessions: undefined;
+  Settings: undefined;
+  Tune: undefined;
+  TuningHistory: undefined;
+};
+
+export type RouteName = keyof RouteParams;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
+  RouteParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}
