@@ -7,3 +7,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The first render of a lazy screen includes transforming its modules.
+require('@testing-library/react-native').configure({
+  asyncUtilTimeout: 20_000,
+});
