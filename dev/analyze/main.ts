@@ -1,11 +1,15 @@
 // Reads one JSON job per line on standard input and prints one JSON answer per line.
 import { createInterface } from 'node:readline';
 import { jobSchema, type Job } from './job';
+import { analyzeLockIn, analyzeOnsets, writeClick } from './rhythm';
 import { analyzeSingle, analyzeStrum } from './tuner';
 
 const HANDLERS: Partial<Record<string, (job: Job) => object>> = {
   strum: analyzeStrum,
   single: analyzeSingle,
+  onsets: analyzeOnsets,
+  click: writeClick,
+  lockin: analyzeLockIn,
 };
 
 function answerJob(line: string): object {
