@@ -1,0 +1,22 @@
+import { SourceMap } from 'node:module';
+import type { ReleaseBundle } from './releaseBundle';
+
+const PACKAGE_NAME_PATTERN = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
+
+/** Returns each package's JavaScript size without indentation, largest first. */
+export function measurePackageSizes({ code, sourceMap }: ReleaseBundle) {
+  const mappings = new SourceMap(sourceMap);
+  const bytesByPackage = new Map<string, number>();
+
+  code.split('\n').forEach((line, lineIndex) => {
+    const entry = mappings.findEntry(lineIndex, line.length);
+    const sourcePath = 'originalSource' in entry ? entry.originalSource : '';
+    const name = PACKAGE_NAME_PATTERN.exec(sourcePath)?.[1] ?? '(app)';
+    const lineBytes = Buffer.byteLength(line.trim());
+    bytesByPackage.set(name, (bytesByPackage.get(name) ?? 0) + lineBytes);
+  });
+
+  return [...bytesByPackage]
+    .map(([name, bytes]) => ({ name, bytes }))
+    .sort((first, second) => second.bytes - first.bytes);
+}
