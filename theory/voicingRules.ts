@@ -34,7 +34,10 @@ interface CourseRange {
 export interface VoicingRules {
   /** Per course, in ascending order of fret. */
   fretOptions: FretOption[][];
-  essentialPitchClasses: number[];
+  /** Indexed by pitch class. */
+  isEssential: boolean[];
+  /** 1, unless a custom tuning pairs two different notes. */
+  maxTonesPerCourse: number;
   optionalFifth: number | null;
   /** Indexed by the lowest note's pitch class; Infinity forbids it. */
   bassCosts: number[];
@@ -146,6 +149,10 @@ function selectEssentialTones(
     );
 }
 
+function countDistinctTones(course: Course): number {
+  return new Set(getCourseMidis(course, 0).map(toPitchClass)).size;
+}
+
 export function createVoicingRules(
   chord: DictionaryChord,
   courses: Course[],
@@ -158,6 +165,7 @@ export function createVoicingRules(
   const chordTones = getChordPitchClasses(chord);
   const optionalFifth =
     chordTones.length > TRIAD_SIZE && chordTones.includes(fifth) ? fifth : null;
+  const essentialTones = selectEssentialTones(chordTones, optionalFifth);
   const isPowerChord = chord.type === '5';
   const courseCount = courses.length;
   const minCourseCount = Math.min(TRIAD_SIZE, chordTones.length, courseCount);
@@ -169,7 +177,8 @@ export function createVoicingRules(
     fretOptions: courses.map(course =>
       listFretOptions(course, { ...chord, bass }, chordTones),
     ),
-    essentialPitchClasses: selectEssentialTones(chordTones, optionalFifth),
+    isEssential: PITCH_CLASSES.map(tone => essentialTones.includes(tone)),
+    maxTonesPerCourse: Math.max(...courses.map(countDistinctTones)),
     optionalFifth,
     bassCosts: hasBassRegister
       ? listBassCosts(bass, fifth, bass === root && !isPowerChord)

@@ -17,6 +17,9 @@ export class VoicingSearch {
   private readonly toneCounts = PITCH_CLASSES.map(() => 0);
   private firstCourse = 0;
   private lastCourse = 0;
+  /** The last course of the range that can be stopped at `baseFret`. */
+  private lastBaseCourse = 0;
+  private missingToneCount: number;
 
   constructor(
     private readonly rules: VoicingRules,
@@ -31,11 +34,19 @@ export class VoicingSearch {
       ),
     );
     this.frets = rules.fretOptions.map(() => null);
+    this.missingToneCount = rules.isEssential.filter(Boolean).length;
   }
 
   run(): void {
     const positionCost = this.baseFret * SHAPE_COSTS.perFretFromNut;
+    const hasBaseFret = this.reachableOptions.map(options =>
+      options.some(({ fret }) => fret === this.baseFret),
+    );
     for (const range of this.rules.courseRanges) {
+      this.lastBaseCourse = hasBaseFret.lastIndexOf(true, range.lastCourse);
+      if (this.lastBaseCourse < range.firstCourse) {
+        continue;
+      }
       this.firstCourse = range.firstCourse;
       this.lastCourse = range.lastCourse;
       this.extendVoicing(
@@ -53,7 +64,7 @@ export class VoicingSearch {
     lowestMidi: number,
     cost: number,
   ): void {
-    if (cost >= this.costLimit) {
+    if (cost >= this.costLimit || !this.isCompletable(course)) {
       return;
     }
     if (course > this.lastCourse) {
@@ -88,6 +99,15 @@ export class VoicingSearch {
     }
   }
 
+  /** Whether the courses from `course` on can still supply what the voicing lacks. */
+  private isCompletable(course: number): boolean {
+    const remainingCount = this.lastCourse - course + 1;
+    return (
+      this.missingToneCount <= remainingCount * this.rules.maxTonesPerCourse &&
+      (course !== this.lastBaseCourse + 1 || this.frets.includes(this.baseFret))
+    );
+  }
+
   /** Only the finger on the bass note can lean over to damp the next course. */
   private isInnerMuteAllowed(course: number): boolean {
     return (
@@ -100,27 +120,26 @@ export class VoicingSearch {
 
   private updateToneCounts({ pitchClasses }: FretOption, delta: number): void {
     for (let index = 0; index < pitchClasses.length; index++) {
-      this.toneCounts[pitchClasses[index]] += delta;
+      const pitchClass = pitchClasses[index];
+      const previousCount = this.toneCounts[pitchClass];
+      this.toneCounts[pitchClass] = previousCount + delta;
+      const hasToggled = previousCount === 0 || previousCount + delta === 0;
+      if (hasToggled && this.rules.isEssential[pitchClass]) {
+        this.missingToneCount -= delta;
+      }
     }
   }
 
   private completeVoicing(lowestMidi: number, partialCost: number): void {
-    const { bassCosts, essentialPitchClasses, optionalFifth } = this.rules;
+    const { bassCosts, optionalFifth } = this.rules;
     const isFifthOmitted =
-      optionalFifth !== null && !this.isSounding(optionalFifth);
+      optionalFifth !== null && this.toneCounts[optionalFifth] === 0;
     const cost =
       partialCost +
       bassCosts[toPitchClass(lowestMidi)] +
       (isFifthOmitted ? SHAPE_COSTS.omittedFifth : 0);
-    if (
-      cost < this.costLimit &&
-      this.frets.includes(this.baseFret) &&
-      essentialPitchClasses.every(this.isSounding)
-    ) {
+    if (cost < this.costLimit) {
       this.costLimit = this.onVoicing(this.frets, cost);
     }
   }
-
-  private readonly isSounding = (pitchClass: number): boolean =>
-    this.toneCounts[pitchClass] > 0;
 }

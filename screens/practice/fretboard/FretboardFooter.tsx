@@ -4,7 +4,7 @@ import { usePlayback } from '../../../contexts/usePlayback';
 import { Button } from '../../../controls/Button';
 import type { DotLabelMode } from '../../../controls/neck/neckContent';
 import type { Option } from '../../../controls/Option';
-import { PickerPanel } from '../../../controls/PickerPanel';
+import { Columns } from '../../../controls/Columns';
 import { PickerTrigger } from '../../../controls/PickerTrigger';
 import type { FretboardPage } from './fretboardPages';
 
@@ -33,7 +33,7 @@ export function FretboardFooter({
   // The sound must never belong to another diagram than the one shown.
   useEffect(() => stop, [page, stop]);
   return (
-    <PickerPanel>
+    <Columns>
       <PickerTrigger
         icon="numeric-1-circle-outline"
         label="Dots show"
@@ -47,6 +47,6 @@ export function FretboardFooter({
         label={isPlaying ? 'Stop' : 'Play'}
         onPress={isPlaying ? stop : () => play(page.renderSound(a4Hz))}
       />
-    </PickerPanel>
+    </Columns>
   );
 }

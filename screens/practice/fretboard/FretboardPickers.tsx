@@ -1,4 +1,4 @@
-import { PickerPanel } from '../../../controls/PickerPanel';
+import { Columns } from '../../../controls/Columns';
 import { PickerTrigger } from '../../../controls/PickerTrigger';
 import {
   InstrumentPicker,
@@ -59,11 +59,11 @@ export function FretboardPickers({
 }: FretboardPickersProps) {
   return (
     <>
-      <PickerPanel>
+      <Columns>
         <InstrumentPicker />
         <TuningPicker />
-      </PickerPanel>
-      <PickerPanel>
+      </Columns>
+      <Columns>
         <PickerTrigger
           icon="music-clef-treble"
           label="Key"
@@ -89,7 +89,7 @@ export function FretboardPickers({
             onChange={scaleType => onChange({ scaleType })}
           />
         )}
-      </PickerPanel>
+      </Columns>
     </>
   );
 }

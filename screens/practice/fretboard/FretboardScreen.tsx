@@ -21,7 +21,7 @@ const KIND_OPTIONS = [
   { value: 'scale', label: 'Scales' },
 ] as const;
 
-export function FretboardScreen({ route }: ScreenProps<'Fretboard'>) {
+export default function FretboardScreen({ route }: ScreenProps<'Fretboard'>) {
   const { tuning } = useSelection();
   const { query, updateQuery, title, tones, pages, page, selectPage } =
     useFretboard(route.params, tuning);
