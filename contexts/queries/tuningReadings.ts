@@ -1,0 +1,23 @@
+import {
+  useRecordPages,
+  useRecords,
+  useRemoveRecord,
+  useSaveRecord,
+} from './records';
+
+/** Newest first. */
+export function useLatestTuningReadings(instrumentId: string, limit: number) {
+  return useRecords('tuningReadings', { where: { instrumentId }, limit });
+}
+
+export function useTuningReadingPages(instrumentId: string) {
+  return useRecordPages('tuningReadings', { instrumentId });
+}
+
+export function useSaveTuningReading() {
+  return useSaveRecord('tuningReadings');
+}
+
+export function useRemoveTuningReading() {
+  return useRemoveRecord('tuningReadings');
+}
