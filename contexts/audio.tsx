@@ -1,10 +1,18 @@
-import { createContext, useEffect, useState, type ReactNode } from 'react';
-import { Metronome } from '../services/audio/Metronome';
+import {
+  createContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+import { Metronome, type MetronomeState } from '../services/audio/Metronome';
 import {
   createMicrophone,
   type Microphone,
 } from '../services/audio/microphone';
 import { useServices } from './services';
+import { useSettings } from './settings';
+import { useMetronomePersistence } from './useMetronomePersistence';
 import { useRequiredContext } from './useRequiredContext';
 
 const MicrophoneContext = createContext<Microphone | null>(null);
@@ -13,8 +21,12 @@ const MetronomeContext = createContext<Metronome | null>(null);
 /** Holds the audio objects that all screens share. */
 export function AudioProvider({ children }: { children: ReactNode }) {
   const { audioSource, audioOutput } = useServices();
+  const settings = useSettings();
   const [microphone] = useState(() => createMicrophone(audioSource));
-  const [metronome] = useState(() => new Metronome(audioOutput));
+  const [metronome] = useState(
+    () => new Metronome(audioOutput, settings.metronome),
+  );
+  useMetronomePersistence(metronome);
   useEffect(() => () => metronome.stop(), [metronome]);
   return (
     <MicrophoneContext value={microphone}>
@@ -30,4 +42,10 @@ export function useSharedMicrophone(): Microphone {
 
 export function useMetronome(): Metronome {
   return useRequiredContext(MetronomeContext, 'MetronomeContext');
+}
+
+/** Renders the caller again on every beat. */
+export function useMetronomeState(): MetronomeState {
+  const { subscribe, getState } = useMetronome();
+  return useSyncExternalStore(subscribe, getState);
 }

@@ -1,6 +1,7 @@
+import { z } from 'zod';
 import { MAX_BPM, MIN_BPM } from '../audio/rhythm/tempo';
 import { defineUnit, type NumberSpec } from '../text/units';
-import { createNumberSchema } from './fields';
+import { createInputSchema, createNumberSchema } from './fields';
 
 export const BPM_SPEC: NumberSpec = {
   min: MIN_BPM,
@@ -10,3 +11,5 @@ export const BPM_SPEC: NumberSpec = {
 };
 
 export const bpmSchema = createNumberSchema(BPM_SPEC);
+
+export const tempoInputSchema = z.object({ bpm: createInputSchema(BPM_SPEC) });

@@ -1,17 +1,22 @@
-import type { Beat, ClickSettings } from '../../audio/rhythm/clickTimeline';
+import type { Beat } from '../../audio/rhythm/clickTimeline';
+import type { MetronomeSettings } from '../../model/metronomeSettings';
 import type { AudioOutput, OutputStream } from '../AudioOutput';
 import { startClickPlayer, type ClickPlayer } from './clickPlayer';
 
 export interface MetronomeState {
   status: 'stopped' | 'playing' | 'interrupted';
+  settings: MetronomeSettings;
   /** The beat that started last, or null before the first one. */
   beat: Beat | null;
 }
 
-const STOPPED_STATE: MetronomeState = { status: 'stopped', beat: null };
+/** The tempo that a ramp has reached, or otherwise the set tempo. */
+export function getCurrentBpm({ settings, beat }: MetronomeState): number {
+  return settings.ramp ? (beat?.bpm ?? settings.ramp.startBpm) : settings.bpm;
+}
 
 /** A new meter or ramp counts its bars from the start. */
-function requiresRestart(previous: ClickSettings, next: ClickSettings) {
+function requiresRestart(previous: MetronomeSettings, next: MetronomeSettings) {
   return (
     previous.meter !== next.meter ||
     JSON.stringify(previous.ramp) !== JSON.stringify(next.ramp)
@@ -20,15 +25,19 @@ function requiresRestart(previous: ClickSettings, next: ClickSettings) {
 
 /** Owns an output stream and a click player, so that it outlives any screen. */
 export class Metronome {
-  private state = STOPPED_STATE;
+  private state: MetronomeState;
   private readonly listeners = new Set<() => void>();
-  private settings: ClickSettings | null = null;
   private stream: OutputStream | null = null;
   private player: ClickPlayer | null = null;
   /** Incremented when the stream closes, to detect a stop during `openStream`. */
   private generation = 0;
 
-  constructor(private readonly output: AudioOutput) {}
+  constructor(
+    private readonly output: AudioOutput,
+    settings: MetronomeSettings,
+  ) {
+    this.state = { status: 'stopped', settings, beat: null };
+  }
 
   getState = (): MetronomeState => this.state;
 
@@ -41,11 +50,10 @@ export class Metronome {
    * Plays from the first bar, or continues if it was interrupted. Rejects if the
    * output is unavailable.
    */
-  start = async (settings: ClickSettings): Promise<void> => {
+  start = async (): Promise<void> => {
     this.closeStream();
     const { generation } = this;
     const beat = this.state.status === 'interrupted' ? this.state.beat : null;
-    this.settings = settings;
     this.setState({ status: 'playing', beat });
     try {
       const stream = await this.openStream();
@@ -65,31 +73,30 @@ export class Metronome {
 
   stop = (): void => {
     this.closeStream();
-    this.setState(STOPPED_STATE);
+    this.setState({ status: 'stopped', beat: null });
   };
 
-  updateSettings(settings: ClickSettings): void {
-    const previousSettings = this.settings;
-    this.settings = settings;
-    if (!previousSettings || !requiresRestart(previousSettings, settings)) {
+  updateSettings = (settings: MetronomeSettings): void => {
+    if (!requiresRestart(this.state.settings, settings)) {
+      this.setState({ settings });
       this.player?.updateSettings(settings);
       return;
     }
-    this.setState({ ...this.state, beat: null });
+    this.setState({ settings, beat: null });
     if (this.player) {
       this.startPlayer();
     }
-  }
+  };
 
   private openStream(): Promise<OutputStream> {
     return this.output.openStream({
       notificationTitle: 'Metronome',
       onInterruption: () => {
         this.stopPlayer();
-        this.setState({ ...this.state, status: 'interrupted' });
+        this.setState({ status: 'interrupted' });
       },
       onResume: () => {
-        this.setState({ ...this.state, status: 'playing' });
+        this.setState({ status: 'playing' });
         this.startPlayer();
       },
       onClose: this.stop,
@@ -105,10 +112,10 @@ export class Metronome {
 
   private startPlayer() {
     this.stopPlayer();
-    if (this.stream && this.settings) {
-      this.player = startClickPlayer(this.stream, this.settings, {
+    if (this.stream) {
+      this.player = startClickPlayer(this.stream, this.state.settings, {
         previousBeat: this.state.beat ?? undefined,
-        onBeat: beat => this.setState({ status: 'playing', beat }),
+        onBeat: beat => this.setState({ beat }),
       });
     }
   }
@@ -118,8 +125,8 @@ export class Metronome {
     this.player = null;
   }
 
-  private setState(state: MetronomeState) {
-    this.state = state;
+  private setState(changes: Partial<MetronomeState>) {
+    this.state = { ...this.state, ...changes };
     this.listeners.forEach(listener => listener());
   }
 }

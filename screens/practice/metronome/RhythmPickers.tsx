@@ -1,0 +1,41 @@
+import { METERS } from '../../../audio/rhythm/meter';
+import { listSubdivisions } from '../../../audio/rhythm/subdivision';
+import { Columns } from '../../../controls/Columns';
+import { PickerTrigger } from '../../../controls/PickerTrigger';
+import {
+  changeMeter,
+  type MetronomeSettings,
+} from '../../../model/metronomeSettings';
+import { formatSubdivision } from '../../../text/subdivision';
+
+const METER_OPTIONS = METERS.map(meter => ({ value: meter, label: meter }));
+
+interface RhythmPickersProps {
+  settings: MetronomeSettings;
+  onChange(settings: MetronomeSettings): void;
+}
+
+export function RhythmPickers({ settings, onChange }: RhythmPickersProps) {
+  const subdivisionOptions = listSubdivisions(settings.meter).map(value => ({
+    value,
+    label: formatSubdivision(value, settings.meter),
+  }));
+  return (
+    <Columns>
+      <PickerTrigger
+        icon="music-clef-treble"
+        label="Meter"
+        options={METER_OPTIONS}
+        value={settings.meter}
+        onChange={meter => onChange(changeMeter(settings, meter))}
+      />
+      <PickerTrigger
+        icon="music-note"
+        label="Subdivision"
+        options={subdivisionOptions}
+        value={settings.subdivision}
+        onChange={subdivision => onChange({ ...settings, subdivision })}
+      />
+    </Columns>
+  );
+}
