@@ -6,6 +6,15 @@ import type { Scale } from './theory/scales';
 
 /** Every tab's stack registers all routes, so Back always returns to the calling screen. */
 export type RouteParams = {
+  TuningHistory: undefined;
+  IntonationChecks: undefined;
+  Intonation: undefined;
+
+  Practice: undefined;
+  Fretboard: { scale: Scale } | { chord: Chord } | undefined;
+  MetronomePresets: undefined;
+  Metronome: { bpm: number } | undefined;
+
   BoardEditor: { boardId?: string };
   Board: { boardId: string };
   Boards: undefined;
@@ -15,24 +24,21 @@ export type RouteParams = {
   ChatThreads: { kind: ChatKind };
 
   More: undefined;
+  InstrumentEditor: { instrumentId?: string };
+  Instruments: undefined;
+  Settings: undefined;
+  TuningEditor: { tuningId: string; isCopy: boolean };
+  Tunings: undefined;
 
   Bench: undefined;
   ChordId: undefined;
   Data: undefined;
-  Fretboard: { scale: Scale } | { chord: Chord } | undefined;
   Guide: { guideId: string };
   Guides: undefined;
-  InstrumentEditor: { instrumentId?: string };
-  Instruments: undefined;
-  Intonation: undefined;
   LockIn: undefined;
-  Metronome: { bpm: number } | undefined;
-  Practice: undefined;
   Room: undefined;
   Sessions: undefined;
-  Settings: undefined;
   Tune: undefined;
-  TuningHistory: undefined;
 };
 
 export type RouteName = keyof RouteParams;

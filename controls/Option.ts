@@ -11,3 +11,15 @@ export interface SelectProps<Value> {
   onChange(value: NoInfer<Value>): void;
   disabled?: boolean;
 }
+
+/** One option for each integer from `first` to `last` inclusive. */
+export function createIntegerOptions(
+  first: number,
+  last: number,
+  formatLabel: (value: number) => string = String,
+): Option<number>[] {
+  return Array.from({ length: last - first + 1 }, (_, index) => ({
+    value: first + index,
+    label: formatLabel(first + index),
+  }));
+}

@@ -1,6 +1,7 @@
-import { useSelection } from '../contexts/useSelection';
 import { useNavigation } from '@react-navigation/native';
+import { useSelection } from '../contexts/useSelection';
 import { PickerTrigger } from './PickerTrigger';
+import { createTuningOptions } from './tuningOptions';
 
 const NO_INSTRUMENT = { value: 'none', label: 'No instrument' };
 const ADD_INSTRUMENT = { value: 'add', label: 'Add an instrument…' };
@@ -38,10 +39,7 @@ export function TuningPicker() {
     <PickerTrigger
       icon="music-accidental-sharp"
       label="Tuning"
-      options={compatibleTunings.map(({ id, name, family }) => ({
-        value: id,
-        label: `${name} · ${family}`,
-      }))}
+      options={createTuningOptions(compatibleTunings)}
       value={tuning.id}
       displayText={tuning.name}
       onChange={selectTuning}

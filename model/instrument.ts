@@ -14,3 +14,21 @@ export const instrumentSchema = z.object({
 });
 
 export type Instrument = z.infer<typeof instrumentSchema>;
+
+const DESCRIPTIONS = {
+  electric: 'electric guitar',
+  steelString: 'acoustic guitar',
+  classical: 'classical guitar',
+  guitar: 'guitar',
+  bass: 'bass',
+  other: 'instrument',
+};
+
+/** Formats as "6-string electric guitar". */
+export function describeInstrument({
+  stringCount,
+  guitarKind,
+  type,
+}: Instrument): string {
+  return `${stringCount}-string ${DESCRIPTIONS[guitarKind ?? type]}`;
+}

@@ -10,8 +10,8 @@ import {
 export const A4_SPEC: NumberSpec = {
   min: 415,
   max: 466,
-  decimals: 1,
-  unit: defineUnit('Hz', { aliases: ['hertz'], displayDecimals: 1 }),
+  decimals: 0,
+  unit: defineUnit('Hz'),
 };
 
 export const MAX_CAPO_FRET = 12;

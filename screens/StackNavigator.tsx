@@ -10,6 +10,36 @@ const Stack = createNativeStackNavigator<RouteParams>();
 const SCREENS = (
   <>
     <Stack.Screen
+      name="TuningHistory"
+      component={lazy(() => import('./tune/history/TuningHistoryScreen'))}
+    />
+    <Stack.Screen
+      name="IntonationChecks"
+      component={lazy(() => import('./tune/intonation/IntonationChecksScreen'))}
+    />
+    <Stack.Screen
+      name="Intonation"
+      component={lazy(() => import('./tune/intonation/IntonationScreen'))}
+    />
+    <Stack.Screen
+      name="Practice"
+      component={lazy(() => import('./practice/PracticeScreen'))}
+    />
+    <Stack.Screen
+      name="Fretboard"
+      component={lazy(() => import('./practice/fretboard/FretboardScreen'))}
+    />
+    <Stack.Screen
+      name="MetronomePresets"
+      component={lazy(
+        () => import('./practice/metronome/MetronomePresetsScreen'),
+      )}
+    />
+    <Stack.Screen
+      name="Metronome"
+      component={lazy(() => import('./practice/metronome/MetronomeScreen'))}
+    />
+    <Stack.Screen
       name="BoardEditor"
       component={lazy(() => import('./rig/BoardEditorScreen'))}
     />
@@ -36,6 +66,28 @@ const SCREENS = (
     <Stack.Screen
       name="More"
       component={lazy(() => import('./more/MoreScreen'))}
+    />
+    <Stack.Screen
+      name="InstrumentEditor"
+      component={lazy(
+        () => import('./more/instruments/InstrumentEditorScreen'),
+      )}
+    />
+    <Stack.Screen
+      name="Instruments"
+      component={lazy(() => import('./more/instruments/InstrumentsScreen'))}
+    />
+    <Stack.Screen
+      name="Settings"
+      component={lazy(() => import('./more/settings/SettingsScreen'))}
+    />
+    <Stack.Screen
+      name="TuningEditor"
+      component={lazy(() => import('./more/tunings/TuningEditorScreen'))}
+    />
+    <Stack.Screen
+      name="Tunings"
+      component={lazy(() => import('./more/tunings/TuningsScreen'))}
     />
   </>
 );

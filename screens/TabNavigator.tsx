@@ -18,6 +18,7 @@ const Tabs = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 58;
 
 const TABS: { label: string; icon: IconName; rootRoute: RouteName }[] = [
+  { label: 'Practice', icon: 'metronome', rootRoute: 'Practice' },
   { label: 'Rig', icon: 'amplifier', rootRoute: 'Boards' },
   { label: 'More', icon: 'dots-horizontal', rootRoute: 'More' },
 ];

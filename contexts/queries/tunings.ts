@@ -1,21 +1,18 @@
-import type { Tuning } from '../../model/tuning';
-import { BUILT_IN_TUNINGS } from '../../theory/builtInTunings';
-import { useDatabaseQuery } from './records';
+import {
+  listTunings,
+  removeCustomTuning,
+  saveCustomTuning,
+} from '../../services/database/tuningRules';
+import { useDatabaseMutation, useDatabaseQuery } from './records';
 
-/** Lists the built-in tunings followed by the custom ones. */
 export function useTunings() {
-  return useDatabaseQuery(
-    ['customTunings', 'withBuiltIn'],
-    async (database): Promise<Tuning[]> => {
-      const customTunings = await database.customTunings.list();
-      return [
-        ...BUILT_IN_TUNINGS.map(tuning => ({ ...tuning, builtIn: true })),
-        ...customTunings.map(tuning => ({
-          ...tuning,
-          family: 'Custom',
-          builtIn: false,
-        })),
-      ];
-    },
-  );
+  return useDatabaseQuery(['customTunings', 'withBuiltIn'], listTunings);
+}
+
+export function useSaveTuning() {
+  return useDatabaseMutation(['customTunings'], saveCustomTuning);
+}
+
+export function useRemoveTuning() {
+  return useDatabaseMutation(['customTunings'], removeCustomTuning);
 }

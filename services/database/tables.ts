@@ -1,11 +1,23 @@
 import type { z } from 'zod';
+import { boardsTable, pedalsTable } from './boards';
+import { chatThreadsTable, chatMessagesTable } from './chats';
 import { customTuningsTable } from './customTunings';
 import { instrumentsTable } from './instruments';
+import { intonationChecksTable } from './intonationChecks';
+import { metronomePresetsTable } from './metronomePresets';
+import { tuningReadingsTable } from './tuningReadings';
 
 /** A table is listed after the tables that its foreign keys reference. */
 export const TABLES = {
   customTunings: customTuningsTable,
   instruments: instrumentsTable,
+  tuningReadings: tuningReadingsTable,
+  intonationChecks: intonationChecksTable,
+  metronomePresets: metronomePresetsTable,
+  boards: boardsTable,
+  pedals: pedalsTable,
+  chatThreads: chatThreadsTable,
+  chatMessages: chatMessagesTable,
 };
 
 export type TableName = keyof typeof TABLES;

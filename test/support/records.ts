@@ -13,6 +13,17 @@ export function buildInstrument(overrides = {}) {
   };
 }
 
+export function buildCustomTuning() {
+  return {
+    id: 'tuning-1',
+    name: 'Pink Moon',
+    notes: ['C2', 'G2', 'C3', 'F3', 'C4', 'E4'],
+    hasPairedCourses: false,
+    shortString: null,
+    isFretless: false,
+  };
+}
+
 /** Saves `{ tableName: [record, ...] }` in one transaction, in the given table order. */
 export function saveRecords(
   database,
