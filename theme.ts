@@ -62,6 +62,7 @@ export const typography = {
   figure: { fontFamily: fonts.semiBold, fontSize: 28, maxScale: 1.4 },
   title: { fontFamily: fonts.medium, fontSize: 27, maxScale: 1.2 },
   heading: { fontFamily: fonts.medium, fontSize: 21, maxScale: 1.6 },
+  meter: { fontFamily: fonts.semiBold, fontSize: 19, maxScale: 1.1 },
   label: { fontFamily: fonts.medium, fontSize: 18, maxScale: 2 },
   button: { fontFamily: fonts.medium, fontSize: 17, maxScale: 1.6 },
   body: { fontFamily: fonts.regular, fontSize: 16, maxScale: 2 },

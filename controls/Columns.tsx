@@ -1,24 +1,26 @@
-import { Children, type ReactNode } from 'react';
+import { Children } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Row } from './Row';
+import { useLayoutSize } from './useLayoutSize';
 
-// Leaves room for the gaps, which percentage widths do not include.
-const SHARED_WIDTH_PERCENT = 88;
-
-interface ColumnsProps extends ViewProps {
-  children: ReactNode;
-}
+// Below 1 to leave room for the gaps, and for one child that is slightly wider than its share.
+const SHARED_WIDTH_RATIO = 0.84;
 
 /** Lays out children in equal columns, and wraps them when their content does not fit. */
-export function Columns({ children, ...props }: ColumnsProps) {
+export function Columns({ children, ...props }: ViewProps) {
+  const { width, onLayout } = useLayoutSize();
   const minWidth =
-    `${SHARED_WIDTH_PERCENT / Children.toArray(children).length}%` as const;
+    (width * SHARED_WIDTH_RATIO) / Children.toArray(children).length;
   return (
-    <Row wrap {...props}>
+    <Row wrap onLayout={onLayout} {...props}>
       {Children.map(
         children,
         child =>
-          child && <View style={[styles.column, { minWidth }]}>{child}</View>,
+          child && (
+            <View style={styles.column}>
+              <View style={{ minWidth }}>{child}</View>
+            </View>
+          ),
       )}
     </Row>
   );

@@ -24,11 +24,14 @@ export function Text({
   const palette = usePalette();
   const { fontFamily, fontSize, maxScale } = typography[variant];
   const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
+  // Inter's tabular figures also widen the hyphen, which splits words such as "Lock-In".
+  const hasHyphen = String(props.children).includes('-');
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
       style={[
         styles.text,
+        !hasHyphen && styles.tabular,
         {
           fontFamily,
           fontSize,
@@ -44,5 +47,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  text: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
 });

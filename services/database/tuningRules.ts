@@ -6,6 +6,7 @@ import {
   type Tuning,
 } from '../../model/tuning';
 import { UserFacingError } from '../../model/UserFacingError';
+import { formatList } from '../../text/formatText';
 import { BUILT_IN_TUNINGS } from '../../theory/builtInTunings';
 import type { DataAccess, Database } from './Database';
 
@@ -29,7 +30,7 @@ async function assertTuningUnused(
 ) {
   const instruments = await access.instruments.list({ where: { tuningId } });
   if (instruments.length > 0) {
-    const names = instruments.map(({ name }) => name).join(' and ');
+    const names = formatList(instruments.map(({ name }) => name));
     throw new UserFacingError(
       `This is the default tuning of ${names}, so ${consequence}. Choose another default there first.`,
     );
