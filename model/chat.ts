@@ -6,6 +6,8 @@ import {
 } from './chatRequest';
 import { idSchema, timestampSchema } from './fields';
 
+const MAX_TITLE_LENGTH = 60;
+
 export const chatThreadSchema = z.object({
   id: idSchema,
   kind: chatKindSchema,
@@ -36,4 +38,12 @@ export interface ChatParams extends Pick<ChatThread, 'kind' | 'contextId'> {
   threadId?: string;
   /** The initial, editable text of the message field. */
   draftText?: string;
+}
+
+/** Shortens a thread's first message to one line. */
+export function formatThreadTitle(firstText: string): string {
+  // Slicing by code point keeps surrogate pairs intact.
+  const codePoints = [...firstText.replace(/\s+/g, ' ')];
+  const title = codePoints.slice(0, MAX_TITLE_LENGTH).join('').trim();
+  return codePoints.length > MAX_TITLE_LENGTH ? `${title}…` : title;
 }

@@ -70,7 +70,7 @@ export const CATEGORY_LABELS: Record<PedalCategory, string> = {
 export const CURRENT_SOURCE_LABELS = {
   entered: null,
   typical: 'typical',
-  assistant: 'assistant’s estimate',
+  assistant: 'estimate',
 };
 
 /** Rough figures for compact pedals, rounded up so that a supply is not undersized. */

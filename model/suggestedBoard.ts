@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { boardSchema, MAX_PEDAL_COUNT } from './board';
+import { boardSchema, MAX_PEDAL_COUNT, type Board } from './board';
 import { pedalSchema, type PedalDetails } from './pedal';
 
 /** The closing fence is optional, because a reply can be truncated. */
@@ -49,4 +49,17 @@ export function extractSuggestedBoard(reply: string): ParsedReply {
     .trim();
   const board = jsonBlocks.map(parseBoard).find(Boolean) ?? null;
   return { markdown, board, hasInvalidBoard: jsonBlocks.length > 0 && !board };
+}
+
+export function createBoardFromSuggestion(
+  id: string,
+  { name, supplyMa }: SuggestedBoard,
+): Board {
+  return {
+    id,
+    name,
+    supplyMa,
+    isSupplyEstimated: supplyMa !== null,
+    createdAt: Date.now(),
+  };
 }

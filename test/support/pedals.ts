@@ -1,3 +1,4 @@
+import type { Board } from '../../model/board';
 import {
   CATEGORY_LABELS,
   type Pedal,
@@ -23,4 +24,17 @@ export function createChain(categories: PedalCategory[]): Pedal[] {
   return categories.map((category, position) =>
     createPedal({ id: String(position), position, category }),
   );
+}
+
+export const GIG_BOARD: Board = {
+  id: 'board',
+  name: 'Gig board',
+  supplyMa: 500,
+  isSupplyEstimated: false,
+  createdAt: 1,
+};
+
+/** The records of `GIG_BOARD` with one pedal per category, keyed by table. */
+export function createBoardRecords(categories: PedalCategory[]) {
+  return { boards: [GIG_BOARD], pedals: createChain(categories) };
 }

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useChatMessages, useRemoveThread } from '../../contexts/queries/chats';
+import { useChatSender } from '../../contexts/useChatSender';
+import { useConfirm } from '../../controls/ConfirmProvider';
+import { IconButton } from '../../controls/IconButton';
+import { QueryView } from '../../controls/QueryView';
+import { Screen } from '../../controls/Screen';
+import { useDiscardGuard } from '../../controls/useDiscardGuard';
+import type { ChatAttachment } from '../../model/chatRequest';
+import { createId } from '../../model/createId';
+import type { ScreenProps } from '../../routes';
+import { ChatComposer } from './ChatComposer';
+import { ChatIntroduction } from './ChatIntroduction';
+import { CHAT_TEXTS, PRIVACY_HELP } from './chatTexts';
+import { MessageList } from './MessageList';
+import { useSummaryAttachment } from './useSummaryAttachment';
+
+export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
+  const { kind, contextId, draftText = '' } = route.params;
+  const [threadId] = useState(() => route.params.threadId ?? createId());
+  const [text, setText] = useState(draftText);
+  const [photo, setPhoto] = useState<ChatAttachment | null>(null);
+  const messagesQuery = useChatMessages(threadId);
+  const summary = useSummaryAttachment(kind, contextId);
+  const sender = useChatSender({ id: threadId, kind, contextId });
+  const removal = useRemoveThread();
+  const requestConfirmation = useConfirm();
+  const hasTypedText = text.trim() !== '' && text !== draftText;
+  const closeScreen = useDiscardGuard(hasTypedText || photo !== null);
+  const attachment = photo ?? summary.attachment;
+
+  function sendDraft() {
+    sender.sendMessage({ text: text.trim(), attachment }, () => {
+      setText('');
+      setPhoto(null);
+    });
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete chat?',
+      message: 'Its messages and attachments are removed from this phone.',
+      confirmLabel: 'Delete',
+    });
+    if (isConfirmed) {
+      removal.mutate(threadId, { onSuccess: closeScreen });
+    }
+  }
+
+  return (
+    <Screen
+      title={CHAT_TEXTS[kind].title}
+      help={PRIVACY_HELP}
+      isScrollable={false}
+      actions={
+        messagesQuery.data?.length ? (
+          <IconButton
+            icon="delete-outline"
+            label="Delete chat"
+            onPress={confirmDeletion}
+          />
+        ) : null
+      }
+      footer={
+        <ChatComposer
+          text={text}
+          attachment={attachment}
+          canAttachPhoto={kind === 'doctor'}
+          isBusy={sender.isBusy || summary.isLoading}
+          onChangeText={setText}
+          onChangePhoto={setPhoto}
+          onSend={sendDraft}
+        />
+      }
+    >
+      <QueryView query={messagesQuery}>
+        {messages =>
+          messages.length > 0 ? (
+            <MessageList messages={messages} sender={sender} />
+          ) : (
+            <ChatIntroduction kind={kind} attachment={attachment} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
