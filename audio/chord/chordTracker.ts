@@ -1,0 +1,58 @@
+import type { Peak } from '../tuner/peakFinder';
+import { getSoundKey, type ChordReading } from './chordReading';
+import { identifySound } from './identifySound';
+import { computeSemitoneSpectrum } from './semitoneSpectrum';
+import { SoundGate } from './soundGate';
+import { StrumAverager } from './strumAverager';
+
+export interface ChordUpdate {
+  reading: ChordReading;
+  /** True once the name has lasted too long to be a transition between two chords. */
+  isStable: boolean;
+}
+
+const MIN_REPORTED_FRAME_COUNT = 2;
+const MIN_STABLE_FRAME_COUNT = 3;
+
+/** Follows the peaks of successive frames and reports the names on which they agree. */
+export class ChordTracker {
+  private readonly a4Hz: number;
+  private readonly gate: SoundGate;
+  private readonly averager = new StrumAverager();
+  private lastKey: string | null = null;
+  private agreeingFrameCount = 0;
+
+  constructor(hopSeconds: number, a4Hz: number) {
+    this.a4Hz = a4Hz;
+    this.gate = new SoundGate(hopSeconds);
+  }
+
+  /** Returns null when the frame gives no reason to change the last reading. */
+  addFrame(peaks: readonly Peak[]): ChordUpdate | null {
+    const reading = this.identifyFrame(peaks);
+    const key = reading && getSoundKey(reading);
+    this.agreeingFrameCount =
+      key === this.lastKey ? this.agreeingFrameCount + 1 : 1;
+    this.lastKey = key;
+    if (!reading || this.agreeingFrameCount < MIN_REPORTED_FRAME_COUNT) {
+      return null;
+    }
+    const isStable = this.agreeingFrameCount >= MIN_STABLE_FRAME_COUNT;
+    return isStable || reading.kind !== 'unknown'
+      ? { reading, isStable }
+      : null;
+  }
+
+  private identifyFrame(framePeaks: readonly Peak[]): ChordReading | null {
+    const { gate, averager, a4Hz } = this;
+    const peaks = gate.filterPeaks(framePeaks);
+    if (!peaks) {
+      averager.reset();
+      return null;
+    }
+    const { isOnset } = averager.addSpectrum(
+      computeSemitoneSpectrum(peaks, a4Hz),
+    );
+    return isOnset ? null : identifySound(averager.computeLevelsDb());
+  }
+}
