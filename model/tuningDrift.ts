@@ -1,5 +1,5 @@
-import { computeMean } from '../audio/statistics';
-import { formatNumber } from '../text/formatNumber';
+import { clamp, computeMean } from '../audio/statistics';
+import { formatCents } from '../text/formatCents';
 import { formatStringNames } from '../text/stringNames';
 import { noteToMidi, type Accidentals } from '../theory/notes';
 import { isInTune } from './cents';
@@ -8,7 +8,7 @@ import type { TuningReading } from './tuningReading';
 /** Drift is summarized over this many of the latest readings. */
 export const DRIFT_READING_COUNT = 20;
 
-// A larger offset is a new string or another tuning, not drift.
+// Limits the weight of one reading of a new string that is semitones out.
 const MAX_DRIFT_CENTS = 100;
 // At this ratio of signed to absolute mean, three quarters of the drift is in one direction.
 const MIN_DIRECTION_RATIO = 0.5;
@@ -54,7 +54,7 @@ export function findLargestDrift(
       const offsetsCents = comparableReadings
         .map(reading => reading.centsPerString[stringIndex])
         .filter(cents => cents !== null)
-        .filter(cents => Math.abs(cents) <= MAX_DRIFT_CENTS);
+        .map(cents => clamp(cents, -MAX_DRIFT_CENTS, MAX_DRIFT_CENTS));
       return { stringIndex, stringName, ...summarizeOffsets(offsetsCents) };
     },
   );
@@ -74,5 +74,5 @@ export function describeDrift({
 }: StringDrift): string {
   const tendency =
     direction === 'both' ? 'both sharp and flat' : `usually ${direction}`;
-  return `The ${stringName} string drifts most: ${formatNumber(meanAbsCents, 1)} cents on average, ${tendency}.`;
+  return `The ${stringName} string drifts most: ${formatCents(meanAbsCents)} on average, ${tendency}.`;
 }

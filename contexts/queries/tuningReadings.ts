@@ -1,4 +1,9 @@
 import {
+  queryMeanOffsets,
+  type HistoryRange,
+} from '../../services/database/tuningReadings';
+import {
+  useDatabaseQuery,
   useRecordPages,
   useRecords,
   useRemoveRecord,
@@ -12,6 +17,13 @@ export function useLatestTuningReadings(instrumentId: string, limit: number) {
 
 export function useTuningReadingPages(instrumentId: string) {
   return useRecordPages('tuningReadings', { instrumentId });
+}
+
+export function useMeanOffsets(instrumentId: string, range: HistoryRange) {
+  return useDatabaseQuery(
+    ['tuningReadings', 'meanOffsets', instrumentId, range],
+    ({ sql }) => queryMeanOffsets(sql, instrumentId, range),
+  );
 }
 
 export function useSaveTuningReading() {

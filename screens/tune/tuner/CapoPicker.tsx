@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { useSettings, useUpdateSettings } from '../../../contexts/settings';
+import { PickerTrigger } from '../../../controls/PickerTrigger';
+import { MAX_CAPO_FRET } from '../../../model/settings';
+
+const CAPO_OPTIONS = Array.from({ length: MAX_CAPO_FRET + 1 }, (_, fret) => ({
+  value: fret,
+  label: fret === 0 ? 'No capo' : `Capo ${fret}`,
+}));
+
+export function CapoPicker() {
+  const { capoFret } = useSettings();
+  const updateSettings = useUpdateSettings();
+  return (
+    <PickerTrigger
+      label="Capo"
+      options={CAPO_OPTIONS}
+      value={capoFret}
+      displayText={capoFret === 0 ? 'Capo' : undefined}
+      style={styles.picker}
+      onChange={fret => updateSettings({ capoFret: fret })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: 0, maxWidth: 124 },
+});

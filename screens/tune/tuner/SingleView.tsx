@@ -1,0 +1,28 @@
+import { Text } from '../../../controls/Text';
+import { PitchReadout } from './PitchReadout';
+import { PitchTrace } from './PitchTrace';
+import { StringButton } from './StringButton';
+import { StringGrid } from './StringGrid';
+import { Strobe } from './Strobe';
+import { useTunerValue } from './tunerContext';
+import { TunerPrompt } from './TunerPrompt';
+
+export function SingleView({ isCompact }: { isCompact: boolean }) {
+  const lockedName = useTunerValue(({ targets, lockedIndex }) =>
+    lockedIndex === null ? null : targets[lockedIndex].name,
+  );
+  return (
+    <>
+      <PitchReadout isCompact={isCompact} />
+      <Strobe rowHeight={isCompact ? 10 : 26} />
+      <TunerPrompt />
+      <PitchTrace />
+      <StringGrid Cell={StringButton} />
+      <Text variant="caption" color="dim" align="center">
+        {lockedName
+          ? `Locked to ${lockedName}. Tap it again to unlock.`
+          : 'Far from pitch? Tap a string to lock to it.'}
+      </Text>
+    </>
+  );
+}

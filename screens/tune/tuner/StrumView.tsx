@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { Text } from '../../../controls/Text';
+import { formatList } from '../../../text/formatText';
+import { StringGrid } from './StringGrid';
+import { StringMeter } from './StringMeter';
+import { Strobe } from './Strobe';
+import { useTunerValue } from './tunerContext';
+import { TunerPrompt } from './TunerPrompt';
+
+export function StrumView({ isCompact }: { isCompact: boolean }) {
+  const targets = useTunerValue(state => state.targets);
+  const inseparableNames = new Set(
+    targets.filter(target => !target.isSeparable).map(target => target.name),
+  );
+  return (
+    <>
+      <Strobe rowHeight={isCompact ? 8 : 15} />
+      <TunerPrompt />
+      <StringGrid Cell={StringMeter} style={styles.meters} />
+      {inseparableNames.size > 0 && (
+        <Text variant="caption" color="dim" align="center">
+          {`A strum can’t tell the ${formatList([...inseparableNames])} strings apart. Tap one to tune it in Single.`}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  meters: { flexGrow: 1 },
+});
