@@ -11,7 +11,7 @@ import { Text } from '../Text';
 import type { Dot, Drawing, Label, Segment } from './drawing';
 
 const LABEL_WIDTH = 40;
-const LABEL_HEIGHT = 20;
+const LABEL_HEIGHT = 26;
 const OUTLINE_WIDTH = 1.5;
 const SQUARE_CORNER_RATIO = 0.4;
 

@@ -20,6 +20,8 @@ const CAPTION_HEIGHT = 26;
 const MAX_COURSE_SPACING = 52;
 const MAX_DOT_RADIUS = 17;
 const MAX_FONT_SIZE = 15;
+/** The × glyph is about two thirds the height of a letter. */
+const MUTE_FONT_SCALE = 1.5;
 
 export interface FretRange {
   firstFret: number;
@@ -165,13 +167,18 @@ export function drawBox(content: NeckContent, options: BoxOptions): Drawing {
   const labels = [
     ...listMarkerLabels(content, geometry, options.labelMode),
     ...listFretLabels(geometry, options.isLeftHanded),
-    ...listMuteLabels(content, geometry),
     ...(options.hasCaptions ? listCaptions(content, geometry, options) : []),
   ];
   return {
     ...drawNeck(content, geometry),
-    labels: labels
-      .filter(label => label.text !== '')
-      .map(label => ({ ...label, fontSize })),
+    labels: [
+      ...labels
+        .filter(label => label.text !== '')
+        .map(label => ({ ...label, fontSize })),
+      ...listMuteLabels(content, geometry).map(label => ({
+        ...label,
+        fontSize: fontSize * MUTE_FONT_SCALE,
+      })),
+    ],
   };
 }

@@ -1,5 +1,7 @@
+import { StyleSheet, View } from 'react-native';
 import { Columns } from '../../../controls/Columns';
 import { PickerTrigger } from '../../../controls/PickerTrigger';
+import { Row } from '../../../controls/Row';
 import {
   InstrumentPicker,
   TuningPicker,
@@ -63,33 +65,41 @@ export function FretboardPickers({
         <InstrumentPicker />
         <TuningPicker />
       </Columns>
-      <Columns>
+      <Row>
         <PickerTrigger
           icon="music-clef-treble"
           label="Key"
+          style={styles.keyPicker}
           options={KEY_OPTIONS}
           value={query.root}
           displayText={rootName}
           onChange={root => onChange({ root })}
         />
-        {query.kind === 'chord' ? (
-          <PickerTrigger
-            icon="music-note"
-            label="Chord type"
-            options={CHORD_OPTIONS}
-            value={query.chordType}
-            onChange={chordType => onChange({ chordType })}
-          />
-        ) : (
-          <PickerTrigger
-            icon="music-note"
-            label="Scale type"
-            options={SCALE_OPTIONS}
-            value={query.scaleType}
-            onChange={scaleType => onChange({ scaleType })}
-          />
-        )}
-      </Columns>
+        <View style={styles.typePicker}>
+          {query.kind === 'chord' ? (
+            <PickerTrigger
+              icon="music-note"
+              label="Chord type"
+              options={CHORD_OPTIONS}
+              value={query.chordType}
+              onChange={chordType => onChange({ chordType })}
+            />
+          ) : (
+            <PickerTrigger
+              icon="music-note"
+              label="Scale type"
+              options={SCALE_OPTIONS}
+              value={query.scaleType}
+              onChange={scaleType => onChange({ scaleType })}
+            />
+          )}
+        </View>
+      </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  keyPicker: { minWidth: 88 },
+  typePicker: { flex: 1 },
+});

@@ -1,12 +1,14 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelection } from '../../../contexts/useSelection';
 import { EmptyState } from '../../../controls/EmptyState';
 import type { DotLabelMode } from '../../../controls/neck/neckContent';
+import { Row } from '../../../controls/Row';
 import { Screen } from '../../../controls/Screen';
 import { SegmentedControl } from '../../../controls/SegmentedControl';
 import { Text } from '../../../controls/Text';
 import type { ScreenProps } from '../../../routes';
+import { spacing } from '../../../theme';
 import { FretboardFooter } from './FretboardFooter';
 import { FretboardPickers } from './FretboardPickers';
 import { PageDiagrams } from './PageDiagrams';
@@ -60,18 +62,20 @@ export default function FretboardScreen({ route }: ScreenProps<'Fretboard'>) {
         onChange={kind => updateQuery({ kind })}
       />
       <View>
-        <Text role="heading" variant="figure" align="center">
-          {title}
-        </Text>
-        <Text color="dim" align="center">
-          {tones.map(tone => tone.name).join(' ')}
-        </Text>
+        <Row wrap style={styles.title}>
+          <Text role="heading" variant="figure" align="center">
+            {page?.title ?? title}
+          </Text>
+          <Text color="dim" align="center">
+            {tones.map(tone => tone.name).join(' ')}
+          </Text>
+        </Row>
         {page && (
           <PageSelector pages={pages} page={page} onSelect={selectPage} />
         )}
       </View>
       {page ? (
-        <PageDiagrams title={title} page={page} labelMode={labelMode} />
+        <PageDiagrams page={page} labelMode={labelMode} />
       ) : (
         <EmptyState
           icon="hand-back-left-off-outline"
@@ -82,3 +86,12 @@ export default function FretboardScreen({ route }: ScreenProps<'Fretboard'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  title: {
+    justifyContent: 'center',
+    alignItems: 'baseline',
+    columnGap: spacing.lg,
+    rowGap: 0,
+  },
+});

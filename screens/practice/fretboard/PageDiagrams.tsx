@@ -8,13 +8,12 @@ import type { FretboardPage } from './fretboardPages';
 const WHOLE_NECK = { firstFret: 1, lastFret: MAX_FRET };
 
 interface PageDiagramsProps {
-  title: string;
   page: FretboardPage;
   labelMode: DotLabelMode;
 }
 
-export function PageDiagrams({ title, page, labelMode }: PageDiagramsProps) {
-  const { label, content, isWholeNeck } = page;
+export function PageDiagrams({ page, labelMode }: PageDiagramsProps) {
+  const { title, label, content, isWholeNeck } = page;
   return (
     <>
       <NeckDiagram

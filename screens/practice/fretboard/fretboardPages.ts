@@ -7,8 +7,13 @@ import {
 import type { Sound } from '../../../services/AudioOutput';
 import { formatChord, spellChord, type Chord } from '../../../theory/chords';
 import { findChordShapes, getShapeMidis } from '../../../theory/chordShapes';
-import type { NeckNote } from '../../../theory/courses';
+import {
+  getCourses,
+  hasBassCourse,
+  type NeckNote,
+} from '../../../theory/courses';
 import type { Accidentals } from '../../../theory/notes';
+import { toPitchClass } from '../../../theory/pitch';
 import {
   findScaleNotes,
   findScalePositions,
@@ -20,23 +25,17 @@ import type { TuningLayout } from '../../../theory/tuning';
 
 /** One chord shape, one scale position, or a scale's whole neck. */
 export interface FretboardPage {
+  title: string;
   label: string;
   content: NeckContent;
   isWholeNeck: boolean;
   renderSound(a4Hz: number): Sound;
 }
 
-export interface FretboardPages {
+interface FretboardPages {
   title: string;
   tones: Tone[];
   pages: FretboardPage[];
-}
-
-function describeInversion({ markers }: NeckContent): string {
-  const bass = markers.reduce((lowest, marker) =>
-    marker.midi < lowest.midi ? marker : lowest,
-  );
-  return bass.isRoot ? '' : ` · ${bass.name} bass`;
 }
 
 export function createChordPages(
@@ -44,16 +43,21 @@ export function createChordPages(
   tuning: TuningLayout,
   accidentals: Accidentals,
 ): FretboardPages {
+  const areInversionsNamed = hasBassCourse(getCourses(tuning));
   return {
     title: formatChord(chord, accidentals),
     tones: spellChord(chord, accidentals),
     pages: findChordShapes(chord, tuning).map((shape, index, shapes) => {
-      const content = createChordContent(chord, shape, tuning, accidentals);
+      const midis = getShapeMidis(shape, tuning);
+      const bass = areInversionsNamed
+        ? toPitchClass(Math.min(...midis))
+        : chord.root;
       return {
-        label: `Shape ${index + 1} of ${shapes.length}${describeInversion(content)}`,
-        content,
+        title: formatChord({ ...chord, bass }, accidentals),
+        label: `Shape ${index + 1} of ${shapes.length}`,
+        content: createChordContent(chord, shape, tuning, accidentals),
         isWholeNeck: false,
-        renderSound: a4Hz => renderStrum(getShapeMidis(shape, tuning), a4Hz),
+        renderSound: a4Hz => renderStrum(midis, a4Hz),
       };
     }),
   };
@@ -64,12 +68,14 @@ export function createScalePages(
   tuning: TuningLayout,
   accidentals: Accidentals,
 ): FretboardPages {
+  const title = formatScale(scale, accidentals);
   const tones = spellScale(scale, accidentals);
   const createPage = (
     label: string,
     notes: NeckNote[],
     isWholeNeck: boolean,
   ): FretboardPage => ({
+    title,
     label,
     content: {
       kind: 'scale',
@@ -91,7 +97,7 @@ export function createScalePages(
     ),
   ];
   return {
-    title: formatScale(scale, accidentals),
+    title,
     tones,
     pages: pages.filter(page => page.content.markers.length > 0),
   };
