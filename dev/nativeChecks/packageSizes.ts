@@ -3,7 +3,14 @@ import type { ReleaseBundle } from './releaseBundle';
 
 const PACKAGE_NAME_PATTERN = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
-/** Returns each package's JavaScript size without indentation, largest first. */
+function getPackageName(sourcePath: string): string {
+  if (!sourcePath) {
+    return '(JSON and generated code)';
+  }
+  return PACKAGE_NAME_PATTERN.exec(sourcePath)?.[1] ?? '(app)';
+}
+
+/** Returns each package's unminified JavaScript size, largest first. */
 export function measurePackageSizes({ code, sourceMap }: ReleaseBundle) {
   const mappings = new SourceMap(sourceMap);
   const bytesByPackage = new Map<string, number>();
@@ -11,7 +18,7 @@ export function measurePackageSizes({ code, sourceMap }: ReleaseBundle) {
   code.split('\n').forEach((line, lineIndex) => {
     const entry = mappings.findEntry(lineIndex, line.length);
     const sourcePath = 'originalSource' in entry ? entry.originalSource : '';
-    const name = PACKAGE_NAME_PATTERN.exec(sourcePath)?.[1] ?? '(app)';
+    const name = getPackageName(sourcePath);
     const lineBytes = Buffer.byteLength(line.trim());
     bytesByPackage.set(name, (bytesByPackage.get(name) ?? 0) + lineBytes);
   });
