@@ -1,5 +1,6 @@
 // Reads one JSON job per line on standard input and prints one JSON answer per line.
 import { createInterface } from 'node:readline';
+import { analyzeChord } from './chord';
 import { jobSchema, type Job } from './job';
 import { analyzeLockIn, analyzeOnsets, writeClick } from './rhythm';
 import { analyzeSingle, analyzeStrum } from './tuner';
@@ -7,6 +8,7 @@ import { analyzeSingle, analyzeStrum } from './tuner';
 const HANDLERS: Partial<Record<string, (job: Job) => object>> = {
   strum: analyzeStrum,
   single: analyzeSingle,
+  chord: analyzeChord,
   onsets: analyzeOnsets,
   click: writeClick,
   lockin: analyzeLockIn,
