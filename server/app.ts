@@ -39,6 +39,12 @@ export async function createApp(
     : undefined;
   const enforceRateLimits = await createRateLimitHook(app, config, redis);
 
+  // A chat that finishes during shutdown would otherwise hold its keep-alive connection open.
+  app.addHook('onSend', async (_request, reply) => {
+    if (!app.server.listening) {
+      reply.header('Connection', 'close');
+    }
+  });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(async () => {
     throw new HttpError(404, 'not_found', 'No such route');

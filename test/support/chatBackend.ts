@@ -60,5 +60,5 @@ export async function startBackend({
     });
   }
 
-  return { url, model, logLines, receivedBodies, postChat };
+  return { app, url, model, logLines, receivedBodies, postChat };
 }
