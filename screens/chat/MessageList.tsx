@@ -1,5 +1,5 @@
-import { useEffect, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { ChatSender } from '../../contexts/useChatSender';
 import type { ChatMessage } from '../../model/chat';
 import { spacing } from '../../theme';
@@ -13,25 +13,42 @@ interface MessageListProps {
 
 export function MessageList({ messages, sender }: MessageListProps) {
   const list = useRef<FlatList<ChatMessage>>(null);
-  const newestFirst = [...messages].reverse();
-  const lastTurnIndex = newestFirst[0]?.turnIndex;
+  const viewportHeight = useRef(Infinity);
 
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0 });
-  }, [lastTurnIndex]);
+  /** Scrolls to the end, or to the first line of a message that is taller than the viewport. */
+  function revealNewestMessage(messageHeight: number) {
+    const overflow = messageHeight + 2 * spacing.lg - viewportHeight.current;
+    list.current?.scrollToOffset({
+      offset: Math.max(0, overflow),
+      animated: false,
+    });
+  }
 
   return (
     <FlatList
       ref={list}
       inverted
-      data={newestFirst}
-      renderItem={({ item }) =>
-        item.role === 'user' ? (
-          <UserMessage message={item} sender={sender} />
-        ) : (
-          <AssistantMessage message={item} />
-        )
-      }
+      tabIndex={0}
+      data={[...messages].reverse()}
+      onLayout={({ nativeEvent }) => {
+        viewportHeight.current = nativeEvent.layout.height;
+      }}
+      renderItem={({ item, index }) => (
+        <View
+          onLayout={
+            index === 0
+              ? ({ nativeEvent }) =>
+                  revealNewestMessage(nativeEvent.layout.height)
+              : undefined
+          }
+        >
+          {item.role === 'user' ? (
+            <UserMessage message={item} sender={sender} />
+          ) : (
+            <AssistantMessage message={item} />
+          )}
+        </View>
+      )}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
