@@ -5,11 +5,11 @@ import type { Beat } from './clickTimeline';
 export class ClickRenderer {
   private readonly waveforms = new Map<ClickSound, Float32Array>();
 
-  constructor(private readonly sampleRate: number) {}
+  constructor(private readonly sampleRateHz: number) {}
 
   /** The frame of the timeline nearest to `timeS`. */
   computeFrameIndex(timeS: number): number {
-    return Math.round(timeS * this.sampleRate);
+    return Math.round(timeS * this.sampleRateHz);
   }
 
   /** `beats` must be consecutive and not empty. */
@@ -28,7 +28,7 @@ export class ClickRenderer {
 
   private getWaveform(sound: ClickSound): Float32Array {
     const waveform =
-      this.waveforms.get(sound) ?? synthesizeClick(sound, this.sampleRate);
+      this.waveforms.get(sound) ?? synthesizeClick(sound, this.sampleRateHz);
     this.waveforms.set(sound, waveform);
     return waveform;
   }

@@ -2,6 +2,11 @@ const HIGH_HZ = 3136;
 const MIDDLE_HZ = 2637;
 const LOW_HZ = 2349;
 
+export const CLICK_FREQUENCIES_HZ = [LOW_HZ, MIDDLE_HZ, HIGH_HZ] as const;
+
+/** Outside this band every click is 60 dB down, so onset detection can ignore it. */
+export const CLICK_BAND = { minHz: 1700, maxHz: 3800 } as const;
+
 const CLICK_SOUNDS = {
   accent: { frequencyHz: HIGH_HZ, gain: 0.95 },
   beat: { frequencyHz: MIDDLE_HZ, gain: 0.8 },
@@ -15,15 +20,19 @@ const CLICK_SOUNDS = {
 export type ClickSound = keyof typeof CLICK_SOUNDS;
 
 /** Shorter than the shortest pulse (50 ms), so that clicks never overlap. */
-export const CLICK_DURATION_S = 0.025;
+const CLICK_DURATION_S = 0.025;
 
-const ENVELOPE_PEAK_S = 0.004;
+export const CLICK_PEAK_S = 0.004;
 const ENVELOPE_ORDER = 4;
 
 /** A gamma envelope with a peak of 1. Its smooth attack keeps the spectrum narrow. */
-function computeClickEnvelope(timeS: number): number {
-  const ratio = timeS / ENVELOPE_PEAK_S;
+export function computeClickEnvelope(timeS: number): number {
+  const ratio = timeS / CLICK_PEAK_S;
   return (ratio * Math.exp(1 - ratio)) ** ENVELOPE_ORDER;
+}
+
+export function getClickFrequencyHz(sound: ClickSound): number {
+  return CLICK_SOUNDS[sound].frequencyHz;
 }
 
 /**
@@ -32,12 +41,12 @@ function computeClickEnvelope(timeS: number): number {
  */
 export function synthesizeClick(
   sound: ClickSound,
-  sampleRate: number,
+  sampleRateHz: number,
 ): Float32Array {
   const { frequencyHz, gain } = CLICK_SOUNDS[sound];
-  const samples = new Float32Array(Math.round(CLICK_DURATION_S * sampleRate));
+  const samples = new Float32Array(Math.round(CLICK_DURATION_S * sampleRateHz));
   for (let index = 0; index < samples.length; index++) {
-    const timeS = index / sampleRate;
+    const timeS = index / sampleRateHz;
     const carrier = Math.sin(2 * Math.PI * frequencyHz * timeS);
     samples[index] = gain * computeClickEnvelope(timeS) * carrier;
   }

@@ -15,6 +15,8 @@ export interface ClickSettings {
   readonly ramp: Ramp | null;
   /** Bars of undivided beats before the subdivision starts. Defaults to 0. */
   readonly countInBarCount?: number;
+  /** Bars, including the count-in, after which beats are silent. Unlimited by default. */
+  readonly totalBarCount?: number;
 }
 
 export interface Click {
@@ -43,9 +45,11 @@ export interface Beat extends BeatPosition {
 /** The sound of each pulse of the beat at `position`; null is a rest. */
 function listPulseSounds(
   { barIndex, beatIndex }: BeatPosition,
-  { meter, subdivision, emphases, countInBarCount = 0 }: ClickSettings,
+  settings: ClickSettings,
 ): (ClickSound | null)[] {
-  if (emphases[beatIndex] === 'mute') {
+  const { meter, subdivision, emphases } = settings;
+  const { countInBarCount = 0, totalBarCount = Infinity } = settings;
+  if (emphases[beatIndex] === 'mute' || barIndex >= totalBarCount) {
     return [];
   }
   const isCountIn = barIndex < countInBarCount;
