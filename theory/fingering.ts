@@ -1,4 +1,4 @@
-export const FINGER_COUNT = 4;
+const FINGER_COUNT = 4;
 export const REACH_FRETS = 4;
 
 /** One fret per course from the bass side: 0 is open and null is muted. */

@@ -15,7 +15,7 @@ import { assignScaleFingers } from './scaleFingering';
 import { getScalePitchClasses, type Scale } from './scales';
 import type { TuningLayout } from './tuning';
 
-export interface ScalePosition {
+interface ScalePosition {
   firstFret: number;
   lastFret: number;
   notes: NeckNote[];

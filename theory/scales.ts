@@ -59,7 +59,7 @@ const PREFERRED_SCALE_TYPES: Record<ChordType, ScaleType[]> = {
   add9: ['major pentatonic', 'major', 'Lydian'],
 };
 
-export function getScaleIntervals(type: ScaleType): string[] {
+function getScaleIntervals(type: ScaleType): string[] {
   const name = type === 'natural minor' ? 'minor' : type.toLowerCase();
   return ScaleDictionary.get(name).intervals;
 }
