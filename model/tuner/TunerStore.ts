@@ -29,13 +29,13 @@ function connectEngine<Reading>(
 }
 
 function createBlockReducer(
-  { mode, targets, lockedIndex }: TunerState,
+  { mode, targets, lockedIndex, settledCents }: TunerState,
   sampleRateHz: number,
 ): BlockReducer {
   const targetsHz = targets.map(target => target.frequencyHz);
   if (mode === 'strum') {
     return connectEngine(
-      new StrumTuner(sampleRateHz, targetsHz),
+      new StrumTuner(sampleRateHz, targetsHz, settledCents),
       applyStrumReading,
     );
   }

@@ -5,6 +5,7 @@ import { ExpandableRow } from '../../../controls/ExpandableRow';
 import { getOffsetColor } from '../../../controls/offsetAppearance';
 import { StringOffsets } from '../../../controls/StringOffsets';
 import { Text } from '../../../controls/Text';
+import { isInTune } from '../../../model/cents';
 import type { TuningReading } from '../../../model/tuningReading';
 import { formatCents } from '../../../text/formatCents';
 import { formatDateTime } from '../../../text/formatDate';
@@ -14,11 +15,31 @@ interface ReadingProps {
   reading: TuningReading;
 }
 
-function formatSubtitle({ tuningName, centsPerString }: TuningReading): string {
+function formatSubtitle({ takenAt, centsPerString }: TuningReading): string {
   const heardCount = centsPerString.filter(cents => cents !== null).length;
   return heardCount === centsPerString.length
-    ? tuningName
-    : `${tuningName} · ${heardCount} of ${centsPerString.length} strings`;
+    ? formatDateTime(takenAt)
+    : `${formatDateTime(takenAt)} · ${heardCount} of ${centsPerString.length} heard`;
+}
+
+function ReadingStatus({ reading: { centsPerString } }: ReadingProps) {
+  const outOfTuneCents = centsPerString
+    .filter(cents => cents !== null)
+    .filter(cents => !isInTune(cents));
+  if (outOfTuneCents.length > 0) {
+    const color = getOffsetColor(Math.max(...outOfTuneCents.map(Math.abs)));
+    return (
+      <Text
+        variant="button"
+        color={color}
+      >{`${outOfTuneCents.length} out`}</Text>
+    );
+  }
+  return centsPerString.includes(null) ? null : (
+    <Text variant="button" color="good">
+      In tune
+    </Text>
+  );
 }
 
 function ReadingDetails({ reading }: ReadingProps) {
@@ -41,17 +62,9 @@ function ReadingDetails({ reading }: ReadingProps) {
 // Memoized, so that loading a page does not render the earlier rows again.
 export const ReadingRow = memo(({ reading }: ReadingProps) => (
   <ExpandableRow
-    title={formatDateTime(reading.takenAt)}
+    title={formatCents(reading.meanAbsCents)}
     subtitle={formatSubtitle(reading)}
-    trailing={
-      <Text
-        variant="button"
-        align="right"
-        color={getOffsetColor(reading.meanAbsCents)}
-      >
-        {formatCents(reading.meanAbsCents)}
-      </Text>
-    }
+    trailing={<ReadingStatus reading={reading} />}
   >
     <ReadingDetails reading={reading} />
   </ExpandableRow>

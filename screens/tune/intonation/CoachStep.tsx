@@ -1,41 +1,48 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSettings } from '../../../contexts/settings';
-import { Button } from '../../../controls/Button';
-import { Row } from '../../../controls/Row';
+import { Columns } from '../../../controls/Columns';
 import { Text } from '../../../controls/Text';
-import type { CoachState } from '../../../model/intonationCoach';
+import { getOctaveFret, type CoachState } from '../../../model/intonationCoach';
 import { getCoachPrompt } from '../../../model/intonationText';
-import { spacing } from '../../../theme';
+import { noteToMidi } from '../../../theory/notes';
+import { SEMITONES_PER_OCTAVE } from '../../../theory/pitch';
+import { NoteTile } from './NoteTile';
 
-interface CoachStepProps {
-  state: CoachState;
-  onSkip(): void;
-}
-
-export function CoachStep({ state, onSkip }: CoachStepProps) {
-  const { accidentals } = useSettings();
-  const { title, detail } = getCoachPrompt(state, accidentals);
+function StepNotes({ state }: { state: CoachState }) {
+  const { tuning } = state.setup;
+  const [stringIndex] = state.pendingIndexes;
+  const openMidi = noteToMidi(tuning.notes[stringIndex]);
+  const hasOpenNote = state.currentOpenCents !== null;
   return (
-    <Row style={styles.step}>
-      <View aria-live="polite" style={styles.texts}>
-        <Text variant="title">{title}</Text>
-        <Text color={state.rejection ? 'caution' : 'dim'}>{detail}</Text>
-      </View>
-      {state.pendingIndexes.length > 0 && (
-        <Button
-          label="Skip"
-          aria-label="Skip string"
-          style={styles.button}
-          onPress={onSkip}
-        />
-      )}
-    </Row>
+    <Columns>
+      <NoteTile
+        midi={openMidi}
+        position="Open"
+        status={hasOpenNote ? 'measured' : 'listening'}
+      />
+      <NoteTile
+        midi={openMidi + SEMITONES_PER_OCTAVE}
+        position={`Fret ${getOctaveFret(tuning, stringIndex)}`}
+        status={hasOpenNote ? 'listening' : 'next'}
+      />
+    </Columns>
   );
 }
 
-const styles = StyleSheet.create({
-  // Tall enough for the longest prompt, so that the list below does not jump.
-  step: { minHeight: 116, gap: spacing.md },
-  texts: { flex: 1, gap: spacing.xs },
-  button: { paddingHorizontal: spacing.md },
-});
+export function CoachStep({ state }: { state: CoachState }) {
+  const { accidentals } = useSettings();
+  const { title, detail } = getCoachPrompt(state, accidentals);
+  return (
+    <>
+      <View aria-live="polite">
+        <Text variant="title" align="center">
+          {title}
+        </Text>
+        <Text color={state.rejection ? 'caution' : 'dim'} align="center">
+          {detail}
+        </Text>
+      </View>
+      {state.pendingIndexes.length > 0 && <StepNotes state={state} />}
+    </>
+  );
+}

@@ -3,6 +3,7 @@ import { showToast } from '../../../contexts/toast';
 import { Button } from '../../../controls/Button';
 import { Columns } from '../../../controls/Columns';
 import { EmptyState } from '../../../controls/EmptyState';
+import { IconButton } from '../../../controls/IconButton';
 import { MicrophoneNotice } from '../../../controls/MicrophoneNotice';
 import { Screen } from '../../../controls/Screen';
 import { useDiscardGuard } from '../../../controls/useDiscardGuard';
@@ -46,7 +47,14 @@ export default function IntonationScreen({
 
   return (
     <Screen
-      title="Intonation coach"
+      title="Intonation"
+      actions={
+        <IconButton
+          icon="history"
+          label="Past checks"
+          onPress={openPastChecks}
+        />
+      }
       help={HELP}
       panel={
         <CoachPanel
@@ -57,7 +65,12 @@ export default function IntonationScreen({
       }
       footer={
         <Columns>
-          <Button icon="history" label="Past checks" onPress={openPastChecks} />
+          <Button
+            icon="skip-next-outline"
+            label="Skip string"
+            disabled={state.pendingIndexes.length === 0}
+            onPress={skipString}
+          />
           <SaveMeasurementButton
             label="Save check"
             disabled={!hasResults(state) || saveMutation.isPending}
@@ -81,7 +94,7 @@ export default function IntonationScreen({
         />
       ) : (
         <>
-          <CoachStep state={state} onSkip={skipString} />
+          <CoachStep state={state} />
           <CoachStrings state={state} onSelect={selectString} />
         </>
       )}

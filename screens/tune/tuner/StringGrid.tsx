@@ -37,7 +37,11 @@ export function StringGrid({ Cell, style }: StringGridProps) {
     gridWidth / Math.ceil(targets.length / rowCount),
   );
   return (
-    <View style={[styles.grid, isLeftHanded && styles.mirrored, style]}>
+    <View
+      role="group"
+      aria-label="Strings"
+      style={[styles.grid, isLeftHanded && styles.mirrored, style]}
+    >
       {targets.map((target, stringIndex) => (
         <View key={stringIndex} style={{ width: cellWidth }}>
           <Cell target={target} stringIndex={stringIndex} />
