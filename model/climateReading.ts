@@ -1,5 +1,24 @@
 import { z } from 'zod';
-import { idSchema, MAX_NAME_LENGTH, timestampSchema } from './fields';
+import { defineUnit, type NumberSpec } from '../text/units';
+import {
+  createInputSchema,
+  createNumberSchema,
+  idSchema,
+  nameSchema,
+  timestampSchema,
+} from './fields';
+import { normalizePlace } from './place';
+import { TEMPERATURE_SPECS, type TemperatureUnit } from './temperature';
+
+export const HUMIDITY_SPEC: NumberSpec = {
+  min: 0,
+  max: 100,
+  decimals: 1,
+  unit: defineUnit('%', {
+    aliases: ['%rh', 'rh', 'percent'],
+    displayDecimals: 1,
+  }),
+};
 
 /** Both bounds are stable. */
 export const STABLE_HUMIDITY_PCT = { min: 40, max: 55 };
@@ -19,9 +38,9 @@ export const climateReadingSchema = z
   .object({
     id: idSchema,
     takenAt: timestampSchema,
-    humidityPct: z.number().min(0).max(100),
-    tempC: z.number().min(-20).max(50),
-    place: z.string().max(MAX_NAME_LENGTH),
+    humidityPct: createNumberSchema(HUMIDITY_SPEC),
+    tempC: createNumberSchema(TEMPERATURE_SPECS.celsius),
+    place: nameSchema,
     flag: climateFlagSchema,
   })
   .refine(
@@ -30,3 +49,18 @@ export const climateReadingSchema = z
   );
 
 export type ClimateReading = z.infer<typeof climateReadingSchema>;
+
+export function createClimateReading(
+  fields: Omit<ClimateReading, 'flag'>,
+): ClimateReading {
+  return { ...fields, flag: classifyHumidity(fields.humidityPct) };
+}
+
+export function createClimateDraftSchema(tempUnit: TemperatureUnit) {
+  return z.object({
+    humidityPct: createInputSchema(HUMIDITY_SPEC),
+    tempC: createInputSchema(TEMPERATURE_SPECS[tempUnit]),
+    takenAt: z.int().min(0, 'Choose a date after 1970.'),
+    place: z.string().transform(normalizePlace).pipe(nameSchema),
+  });
+}

@@ -8,4 +8,5 @@ export const roomMigration = [
     flag TEXT NOT NULL
   ) STRICT`,
   'CREATE INDEX climateReadingsByTime ON climateReadings (takenAt)',
+  'CREATE INDEX climateReadingsByPlace ON climateReadings (place, takenAt)',
 ];
