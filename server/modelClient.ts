@@ -30,6 +30,9 @@ export async function requestCompletion(
       method: 'POST',
       headers: {
         'Content-Type': 'application/json',
+        // Under load, reusing a connection races with the model closing it as
+        // idle, and a billed POST cannot be retried safely.
+        Connection: 'close',
         ...(config.MODEL_KEY && {
           Authorization: `Bearer ${config.MODEL_KEY}`,
         }),

@@ -75,3 +75,9 @@ test('forwards only the recent part of a long thread', async () => {
     messages.slice(-39).map(message => message.text),
   );
 });
+
+test('uses a new connection for each model request', async () => {
+  const { postChat, model } = await startBackend();
+  await postChat();
+  expect(model.requests[0].headers.connection).toBe('close');
+});
