@@ -1,4 +1,5 @@
 import { useBoardWithPedals } from '../../contexts/queries/boards';
+import { useInstrumentSummary } from '../../contexts/queries/instrumentRecords';
 import { formatBoardSummary } from '../../model/boardSummary';
 import type { ChatAttachment, ChatKind } from '../../model/chatRequest';
 
@@ -7,13 +8,14 @@ export function useSummaryAttachment(
   kind: ChatKind,
   contextId: string | null,
 ): { attachment: ChatAttachment | null; isLoading: boolean } {
-  const { data, isPending } = useBoardWithPedals(
-    kind === 'rig' ? contextId : null,
-  );
+  const isRig = kind === 'rig';
+  const boardQuery = useBoardWithPedals(isRig ? contextId : null);
+  const instrumentQuery = useInstrumentSummary(isRig ? null : contextId);
+  const text = boardQuery.data
+    ? formatBoardSummary(boardQuery.data.board, boardQuery.data.pedals)
+    : instrumentQuery.data;
   return {
-    attachment: data
-      ? { type: 'board', text: formatBoardSummary(data.board, data.pedals) }
-      : null,
-    isLoading: isPending,
+    attachment: text ? { type: isRig ? 'board' : 'instrument', text } : null,
+    isLoading: boardQuery.isPending || instrumentQuery.isPending,
   };
 }
