@@ -17,6 +17,7 @@ interface EditorFrameProps<Values, Output> extends Omit<
   draft: Draft<Values, Output>;
   /** A new record can be saved with its default values. */
   isNew?: boolean;
+  canSave?: boolean;
   onSave(output: Output): Promise<unknown>;
   /** Adds a DeleteButton below the fields. */
   deletion?: { label: string; message: string; onDelete: Write };
@@ -29,6 +30,7 @@ interface EditorFrameProps<Values, Output> extends Omit<
 export function EditorFrame<Values, Output>({
   draft,
   isNew = false,
+  canSave = true,
   onSave,
   deletion,
   children,
@@ -71,7 +73,7 @@ export function EditorFrame<Values, Output>({
             type="primary"
             icon="content-save-outline"
             label="Save"
-            disabled={isBusy}
+            disabled={isBusy || !canSave}
             onPress={saveDraft}
           />
         </Columns>
