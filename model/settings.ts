@@ -3,6 +3,10 @@ import { defineUnit, type NumberSpec } from '../text/units';
 import { createId } from './createId';
 import { createNumberSchema, idSchema } from './fields';
 import {
+  DEFAULT_LOCK_IN_SETTINGS,
+  lockInSettingsSchema,
+} from './lockInSettings';
+import {
   DEFAULT_METRONOME_SETTINGS,
   metronomeSettingsSchema,
 } from './metronomeSettings';
@@ -32,6 +36,7 @@ export const settingsSchema = z.object({
   /** Null selects the instrument's default tuning. */
   selectedTuningId: idSchema.nullable().catch(null),
   capoFret: capoFretSchema.catch(0),
+  lockIn: lockInSettingsSchema.catch(DEFAULT_LOCK_IN_SETTINGS),
   metronome: metronomeSettingsSchema.catch(DEFAULT_METRONOME_SETTINGS),
 });
 
