@@ -1,8 +1,14 @@
-import { formatNumber, formatSigned } from '../text/formatNumber';
+import { formatNumber, formatSigned, roundTo } from '../text/formatNumber';
 import { defineUnit, type NumberSpec, type Unit } from '../text/units';
 import type { Settings } from './settings';
 
 export type LengthUnit = Settings['lengthUnit'];
+
+/** In millimeters. */
+export interface LengthRange {
+  min: number;
+  max: number;
+}
 
 export const LENGTH_DECIMALS = 2;
 
@@ -22,11 +28,11 @@ const UNITS: Record<LengthUnit, Unit> = {
 const THOUSANDTH_INCH = defineUnit('thou', { scale: 0.0254 });
 
 /** Feeler gauges are marked in hundredths of a millimeter or thousandths of an inch. */
-export const READOUT_DECIMALS: Record<LengthUnit, number> = { mm: 2, inch: 3 };
+const READOUT_DECIMALS: Record<LengthUnit, number> = { mm: 2, inch: 3 };
 
 /** A length stored in millimeters that can be typed in either unit. */
 export function createLengthSpec(
-  rangeMm: { min: number; max: number },
+  rangeMm: LengthRange,
   lengthUnit: LengthUnit,
 ): NumberSpec {
   return {
@@ -38,8 +44,12 @@ export function createLengthSpec(
   };
 }
 
+/** Converts to `lengthUnit`, rounded for display. */
 export function convertLength(lengthMm: number, lengthUnit: LengthUnit) {
-  return UNITS[lengthUnit].fromBase(lengthMm);
+  return roundTo(
+    UNITS[lengthUnit].fromBase(lengthMm),
+    READOUT_DECIMALS[lengthUnit],
+  );
 }
 
 function formatMagnitude(lengthMm: number, lengthUnit: LengthUnit): string {
@@ -68,7 +78,7 @@ export function formatSignedLength(
 
 /** Formats as "1.50 to 2.40 mm". */
 export function formatLengthRange(
-  { min, max }: { min: number; max: number },
+  { min, max }: LengthRange,
   lengthUnit: LengthUnit,
 ): string {
   return `${formatMagnitude(min, lengthUnit)} to ${formatLength(max, lengthUnit)}`;

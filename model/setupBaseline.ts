@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { NO_VALUE } from '../text/formatNumber';
 import {
   createNumberSchema,
   idSchema,
   mediaFileNameSchema,
   timestampSchema,
 } from './fields';
-import { createLengthSpec, type LengthUnit } from './length';
+import { createLengthSpec, formatLength, type LengthUnit } from './length';
 
 export const SETUP_METRICS = [
   'actionLowMm',
@@ -50,3 +51,21 @@ export const setupBaselineSchema = z
   );
 
 export type SetupBaseline = z.infer<typeof setupBaselineSchema>;
+
+export const SHORT_METRIC_LABELS: Record<SetupMetric, string> = {
+  actionLowMm: 'Low string',
+  actionHighMm: 'High string',
+  reliefMm: 'Relief',
+};
+
+/** Formats as "Action 2.40 mm / — · Relief 0.25 mm". */
+export function formatBaselineValues(
+  baseline: SetupBaseline,
+  lengthUnit: LengthUnit,
+): string {
+  const [actionLow, actionHigh, relief] = SETUP_METRICS.map(metric => {
+    const valueMm = baseline[metric];
+    return valueMm === null ? NO_VALUE : formatLength(valueMm, lengthUnit);
+  });
+  return `Action ${actionLow} / ${actionHigh} · Relief ${relief}`;
+}

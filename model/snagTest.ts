@@ -17,3 +17,22 @@ export const snagTestSchema = z.object({
 });
 
 export type SnagTest = z.infer<typeof snagTestSchema>;
+
+export const snagsSchema = snagTestSchema.pick({
+  snagFrets: true,
+  snagFretsTreble: true,
+});
+
+export type Snags = z.infer<typeof snagsSchema>;
+
+export const NECK_SIDES = [
+  { key: 'snagFrets', label: 'Bass side' },
+  { key: 'snagFretsTreble', label: 'Treble side' },
+] as const;
+
+/** Adds or removes `fret`. The result is in ascending order. */
+export function toggleFret(frets: readonly number[], fret: number): number[] {
+  return frets.includes(fret)
+    ? frets.filter(other => other !== fret)
+    : [...frets, fret].sort((a, b) => a - b);
+}
