@@ -9,29 +9,32 @@ export class AttackDetector {
   /** The mean square of the latest hop. */
   power = 0;
   private readonly recentPowers = new Array<number>(COMPARED_HOP_COUNT).fill(0);
-  private readonly recentSlopePowers = [...this.recentPowers];
+  private readonly recentTreblePowers = [...this.recentPowers];
   private hopCount = 0;
 
   detectAttack(hop: Float64Array): boolean {
     const { length } = hop;
     let energy = 0;
-    let slopeEnergy = 0;
-    let previous = hop[0];
-    for (let index = 0; index < length; index++) {
+    let trebleEnergy = 0;
+    let beforePrevious = hop[0];
+    let previous = hop[1];
+    for (let index = 2; index < length; index++) {
       const sample = hop[index];
+      const secondDifference = sample - 2 * previous + beforePrevious;
       energy += sample * sample;
-      slopeEnergy += (sample - previous) * (sample - previous);
+      trebleEnergy += secondDifference * secondDifference;
+      beforePrevious = previous;
       previous = sample;
     }
 
     const power = energy / length;
-    const slopePower = slopeEnergy / length;
+    const treblePower = trebleEnergy / length;
     const hasRisen =
       power > MIN_POWER_RISE * this.getRecentPower() ||
-      slopePower > MIN_POWER_RISE * Math.max(...this.recentSlopePowers);
+      treblePower > MIN_POWER_RISE * Math.max(...this.recentTreblePowers);
     const slot = this.hopCount++ % COMPARED_HOP_COUNT;
     this.recentPowers[slot] = power;
-    this.recentSlopePowers[slot] = slopePower;
+    this.recentTreblePowers[slot] = treblePower;
     this.power = power;
     return hasRisen && power > MIN_POWER;
   }

@@ -1,22 +1,34 @@
 import type { Peak } from './peakFinder';
 
-/** The pitch that one partial implies, relative to a reference frequency. */
-export interface PartialPitch {
-  frequencyHz: number;
+export interface PitchEstimate {
   cents: number;
-  /** The variance of the measurement, in cents². */
+  /** In cents². */
   variance: number;
+}
+
+/** The pitch that one partial implies. */
+export interface PartialPitch extends PitchEstimate {
+  frequencyHz: number;
+  /** Only its ratio to the other partials matters. */
+  power: number;
 }
 
 /** Higher partials are too sharp, from stiffness, to stand for the string's pitch. */
 export const PITCH_PARTIAL_COUNT = 4;
 
 const CENTS_PER_NEPER = 1200 / Math.LN2;
-// The ear takes pitch mostly from partials in this region.
-const DOMINANT_HZ = 350;
+// The ear takes pitch mostly from partials in this region, and hears loudness as power^0.3.
+const DOMINANT_HZ = 500;
 const DOMINANCE_WIDTH_OCTAVES = 1;
-// Partials measured better than this count alike, so a room's resonances do not move the reading.
-const VARIANCE_FLOOR = 0.5;
+
+const LOUDNESS_EXPONENT = 0.3;
+// Partials measured better than this count as equally precise.
+const VARIANCE_FLOOR = 2;
+
+/** The relative power of a partial of an ideal plucked string. */
+export function computeIdealPower(harmonic: number): number {
+  return 1 / (harmonic * harmonic);
+}
 
 /** Converts a small frequency difference at `frequencyHz` to cents. */
 export function convertSpanToCents(
@@ -26,35 +38,37 @@ export function convertSpanToCents(
   return (CENTS_PER_NEPER * spanHz) / frequencyHz;
 }
 
-/** The variance, in cents², that noise and an unresolved sinusoid add to a peak's frequency. */
+/** The variance, in cents², that noise and unresolved sinusoids add to a peak's frequency. */
 export function computePeakVariance(
   peak: Peak,
   resolutionHz: number,
   interferencePower: number,
 ): number {
   const resolutionCents = convertSpanToCents(resolutionHz, peak.frequencyHz);
-  const disturbance = Math.min(
-    1,
-    (peak.noisePower + interferencePower) / peak.power,
-  );
-  return (resolutionCents * resolutionCents * disturbance) / 4;
+  const disturbance = (peak.noisePower + interferencePower) / peak.power;
+  return resolutionCents * resolutionCents * Math.min(1, disturbance);
+}
+
+function computeWeight({ frequencyHz, variance, power }: PartialPitch): number {
+  const distance =
+    Math.log2(frequencyHz / DOMINANT_HZ) / DOMINANCE_WIDTH_OCTAVES;
+  const prominence =
+    power ** LOUDNESS_EXPONENT * Math.exp((-distance * distance) / 2);
+  return prominence / (VARIANCE_FLOOR + variance);
 }
 
 /** The pitch of a string, whose partials disagree by a few cents, as their weighted mean. */
 export function combinePartials(
   partials: readonly PartialPitch[],
-): Omit<PartialPitch, 'frequencyHz'> {
+): PitchEstimate {
   let weightSum = 0;
   let centsSum = 0;
   let varianceSum = 0;
-  for (const { frequencyHz, cents, variance } of partials) {
-    const distance =
-      Math.log2(frequencyHz / DOMINANT_HZ) / DOMINANCE_WIDTH_OCTAVES;
-    const weight =
-      Math.exp((-distance * distance) / 2) / (VARIANCE_FLOOR + variance);
+  for (const partial of partials) {
+    const weight = computeWeight(partial);
     weightSum += weight;
-    centsSum += weight * cents;
-    varianceSum += weight * weight * variance;
+    centsSum += weight * partial.cents;
+    varianceSum += weight * weight * partial.variance;
   }
   return {
     cents: centsSum / weightSum,

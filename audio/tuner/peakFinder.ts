@@ -13,15 +13,21 @@ export const BANDWIDTH_HZ = 3200;
 
 const MIN_FREQUENCY_HZ = 24;
 // Noise power is exponentially distributed: one bin in 20,000 exceeds ten times its mean.
-const MIN_SIGNAL_TO_NOISE = 10;
+export const MIN_SIGNAL_TO_NOISE = 10;
+const CLEAR_SIGNAL_TO_NOISE = 100;
 const NOISE_BAND_HZ = 200;
 const NOISE_SAMPLE_COUNT = 48;
 // The lower quartile lies between the partials even for the lowest notes.
 const NOISE_QUANTILE = 0.25;
 const QUANTILE_TO_MEAN = -1 / Math.log(1 - NOISE_QUANTILE);
 const DYNAMIC_RANGE = 1e7;
+
 const SIDELOBE_MARGIN = 4;
 const SIDELOBE_NEIGHBOR_COUNT = 8;
+
+export function isClearOfNoise(peak: Peak): boolean {
+  return peak.power > CLEAR_SIGNAL_TO_NOISE * peak.noisePower;
+}
 
 export function findMaxPower(peaks: readonly Peak[]): number {
   return peaks.reduce((max, peak) => (peak.power > max ? peak.power : max), 0);

@@ -34,4 +34,12 @@ export class SingleTuner {
     this.input.push(block, () => this.tracker.update());
     return this.tracker.reading;
   }
+
+  /**
+   * The first partial of the live note, without the sharpness that stiffness gives
+   * a reading. Fretting changes the stiffness, so intonation is compared on this.
+   */
+  measureFirstPartialHz(): number | null {
+    return this.tracker.measureFirstPartialHz();
+  }
 }

@@ -1,14 +1,15 @@
 import { DecimatedStream } from '../dsp/decimatedStream';
 import { AttackDetector } from './attackDetector';
-import { isMainsHarmonic } from './hum';
-import { BANDWIDTH_HZ, PeakFinder, type Peak } from './peakFinder';
+import { measureBackground, type Background } from './background';
+import { BANDWIDTH_HZ, PeakFinder } from './peakFinder';
 
 /** A pluck, or the run of plucks that makes a strum. */
 export interface Attack {
   startSeconds: number;
-  /** The spectrum just before the attack; null when the stream began with this sound. */
-  priorPower: Float64Array | null;
-  humPeaks: readonly Peak[];
+  /** When the sound was damped or the next attack came; null until then. */
+  endSeconds: number | null;
+  /** Null when the stream began with this sound. */
+  background: Background | null;
 }
 
 /** About a quarter of a second: resolves the partials of A0, yet follows a peg. */
@@ -19,7 +20,7 @@ const HISTORY_SECONDS = 2;
 const MAX_STRING_DELAY_SECONDS = 0.3;
 // A rise this large means that the sound before it was only handling noise.
 const NEW_ATTACK_POWER_RISE = 10;
-const MIN_PRIOR_SECONDS = 0.15;
+const MIN_BACKGROUND_SECONDS = 0.15;
 const DAMPED_POWER_RATIO = 0.05;
 
 /** The decimated microphone signal and its latest attack, shared by both tuner modes. */
@@ -29,7 +30,7 @@ export class TunerInput {
   attack: Attack | null = null;
   private readonly stream: DecimatedStream;
   private readonly detector = new AttackDetector();
-  private readonly priorFinder: PeakFinder;
+  private readonly backgroundFinder: PeakFinder;
   private lastRiseSeconds = -Infinity;
 
   constructor(sampleRateHz: number) {
@@ -41,12 +42,15 @@ export class TunerInput {
     });
     this.rateHz = this.stream.rateHz;
     this.hopSeconds = this.stream.hopLength / this.rateHz;
-    this.priorFinder = new PeakFinder(SHORT_FRAME_LENGTH, this.rateHz);
+    this.backgroundFinder = new PeakFinder(SHORT_FRAME_LENGTH, this.rateHz);
   }
 
   push(block: Float32Array, onHop: () => void): void {
     this.stream.push(block, () => {
       this.updateAttack();
+      if (this.isDamped()) {
+        this.endAttack();
+      }
       onHop();
     });
   }
@@ -55,12 +59,17 @@ export class TunerInput {
     return this.stream.history.writtenCount / this.rateHz;
   }
 
-  /** The samples since `startSeconds`, or the latest `maxLength` of them. */
-  getFrame(startSeconds: number, maxLength: number): Float64Array {
-    const length = Math.round(
-      (this.getTimeSeconds() - startSeconds) * this.rateHz,
+  /** The samples between two times, or the last `maxLength` of them. */
+  getFrame(
+    startSeconds: number,
+    endSeconds: number,
+    maxLength: number,
+  ): Float64Array {
+    const length = Math.round((endSeconds - startSeconds) * this.rateHz);
+    return this.stream.history.getView(
+      Math.min(length, maxLength),
+      Math.round(endSeconds * this.rateHz),
     );
-    return this.stream.history.getView(Math.min(length, maxLength));
   }
 
   /** Whether the level has just dropped faster than a free string decays. */
@@ -83,24 +92,31 @@ export class TunerInput {
       gapSeconds > MAX_STRING_DELAY_SECONDS ||
       detector.power > NEW_ATTACK_POWER_RISE * recentPower
     ) {
-      this.attack = this.createAttack(riseSeconds);
+      this.endAttack();
+      this.attack = {
+        startSeconds: riseSeconds,
+        endSeconds: null,
+        background:
+          riseSeconds < MIN_BACKGROUND_SECONDS
+            ? null
+            : this.measureBackground(),
+      };
     }
   }
 
-  private createAttack(startSeconds: number): Attack {
-    if (startSeconds < MIN_PRIOR_SECONDS) {
-      return { startSeconds, priorPower: null, humPeaks: [] };
+  private endAttack(): void {
+    if (this.attack) {
+      this.attack.endSeconds ??= this.getTimeSeconds() - 2 * this.hopSeconds;
     }
+  }
+
+  private measureBackground(): Background {
     const { history, hopLength } = this.stream;
     // The attack may have begun late in the hop before the one that revealed it.
     const endIndex = history.writtenCount - 2 * hopLength;
-    const peaks = this.priorFinder.findPeaks(
+    return measureBackground(
+      this.backgroundFinder,
       history.getView(Math.min(SHORT_FRAME_LENGTH, endIndex), endIndex),
     );
-    return {
-      startSeconds,
-      priorPower: this.priorFinder.spectrum.power,
-      humPeaks: peaks.filter(peak => isMainsHarmonic(peak.frequencyHz)),
-    };
   }
 }

@@ -1,4 +1,4 @@
-const MICROPHONE_BLOCK_LENGTH = 1024;
+const MICROPHONE_BLOCK_LENGTH = 2048;
 
 /** Splits `samples` into views of the size that a microphone delivers. */
 export function splitIntoBlocks(

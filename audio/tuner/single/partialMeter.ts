@@ -1,64 +1,83 @@
-import { computeCents } from '../../../theory/pitch';
+import { computeCents, shiftByCents } from '../../../theory/pitch';
+import { DiscontinuityDetector } from '../discontinuityDetector';
 import { findHumPower } from '../hum';
 import {
+  computeIdealPower,
   computePeakVariance,
   PITCH_PARTIAL_COUNT,
   type PartialPitch,
 } from '../partials';
 import { PeakFinder, type Peak } from '../peakFinder';
+import {
+  computeScatterVariance,
+  predictCents,
+  UNKNOWN_STRING,
+  updateString,
+} from '../stiffString';
 import { SHORT_FRAME_LENGTH, type TunerInput } from '../tunerInput';
 import type { HarmonicPeak } from './noteFinder';
+
+/** Pitches are measured in cents from this frequency. */
+export const REFERENCE_HZ = 440;
 
 // A Hann window's main lobe reaches this many resolution steps to each side.
 const MAIN_LOBE_RADIUS = 2;
 // A peak farther than this from the best-measured partial is a resonance, not the string.
 const MAX_PARTIAL_SPREAD_CENTS = 12;
-const MIN_POWER_RISE = 2;
+// Above this, a short frame no longer tells a partial from the sum tones beside it.
+const MAX_FITTED_HARMONIC = 8;
 
 /** Measures the partials in the latest short frame. */
 export class PartialMeter {
   /** Whether the last two frames were full and one hop apart, so their phases compare. */
   hasPhaseReference = false;
+  isFrameFull = false;
   private readonly input: TunerInput;
   private readonly finder: PeakFinder;
+  private readonly discontinuityDetector: DiscontinuityDetector;
   private readonly previousBins: Float64Array;
   private lastFullFrameSeconds = -Infinity;
 
   constructor(input: TunerInput) {
     this.input = input;
     this.finder = new PeakFinder(SHORT_FRAME_LENGTH, input.rateHz);
+    this.discontinuityDetector = new DiscontinuityDetector(
+      this.finder.spectrum,
+    );
     this.previousBins = new Float64Array(2 * this.finder.spectrum.power.length);
   }
 
   /** Advances to the latest frame, leaving out samples before `startSeconds`. */
   analyzeFrame(startSeconds: number): Peak[] {
     const { input, finder, previousBins } = this;
-    const frame = input.getFrame(startSeconds, SHORT_FRAME_LENGTH);
-    const isFull = frame.length === SHORT_FRAME_LENGTH;
     const nowSeconds = input.getTimeSeconds();
+    const frame = input.getFrame(startSeconds, nowSeconds, SHORT_FRAME_LENGTH);
+    this.isFrameFull = frame.length === SHORT_FRAME_LENGTH;
     this.hasPhaseReference =
-      isFull &&
+      this.isFrameFull &&
       Math.round(
         (nowSeconds - this.lastFullFrameSeconds) / input.hopSeconds,
       ) === 1;
-    this.lastFullFrameSeconds = isFull ? nowSeconds : -Infinity;
+    this.lastFullFrameSeconds = this.isFrameFull ? nowSeconds : -Infinity;
     previousBins.set(finder.spectrum.bins.subarray(0, previousBins.length));
     return finder.findPeaks(frame);
   }
 
-  /** The peaks that are clearly stronger than in `priorPower`. */
-  selectRisenPeaks(peaks: readonly Peak[], priorPower: Float64Array): Peak[] {
-    return peaks.filter(
-      peak =>
-        peak.power >
-        MIN_POWER_RISE * priorPower[this.findBin(peak.frequencyHz)],
-    );
+  /** The time of a break in the waveform within the latest frame, or null. */
+  findBreakSeconds(): number | null {
+    const position = this.isFrameFull
+      ? this.discontinuityDetector.findBreak()
+      : null;
+    return position === null
+      ? null
+      : this.input.getTimeSeconds() -
+          (1 - position) / this.finder.getResolutionHz();
   }
 
-  /** The pitch, relative to `referenceHz`, that each low partial of `series` implies. */
+  /** The pitch, relative to `REFERENCE_HZ`, that each low partial of `series` implies. */
   measurePartials(
     series: readonly HarmonicPeak[],
-    referenceHz: number,
+
     humPeaks: readonly Peak[],
   ): PartialPitch[] {
     const resolutionHz = this.finder.getResolutionHz();
@@ -73,7 +92,9 @@ export class PartialMeter {
         );
         return {
           frequencyHz,
-          cents: computeCents(frequencyHz, peak.harmonic * referenceHz),
+          // The measured power would let a room's resonances move the reading.
+          power: computeIdealPower(peak.harmonic),
+          cents: computeCents(frequencyHz, peak.harmonic * REFERENCE_HZ),
           variance: computePeakVariance(peak, resolutionHz, humPower),
         };
       })
@@ -82,6 +103,28 @@ export class PartialMeter {
       ({ cents }) =>
         Math.abs(cents - partials[0].cents) < MAX_PARTIAL_SPREAD_CENTS,
     );
+  }
+
+  /** The first partial of the stiff string that best fits `series`. */
+  fitFirstPartialHz(series: readonly HarmonicPeak[], nearHz: number): number {
+    const resolutionHz = this.finder.getResolutionHz();
+    const string = series
+      .filter(peak => peak.harmonic <= MAX_FITTED_HARMONIC)
+      .reduce(
+        (estimate, peak) =>
+          updateString(
+            estimate,
+            peak.harmonic,
+            computeCents(
+              this.refineFrequency(peak.frequencyHz),
+              peak.harmonic * nearHz,
+            ),
+            computeScatterVariance(peak.harmonic) +
+              computePeakVariance(peak, resolutionHz, 0),
+          ),
+        UNKNOWN_STRING,
+      );
+    return shiftByCents(nearHz, predictCents(string, 1));
   }
 
   /**

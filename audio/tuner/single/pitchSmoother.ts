@@ -1,33 +1,46 @@
-import { computeMean } from '../../statistics';
-import { combinePartials, type PartialPitch } from '../partials';
+import { clamp, computeMean } from '../../statistics';
+import type { PitchEstimate } from '../partials';
 
-const MAX_AVERAGED_COUNT = 12;
-const SETTLED_COUNT = 5;
-const MIN_CHANGE_CENTS = 2;
-const MIN_CHANGE_DEVIATIONS = 4;
+const FAST_FRAME_COUNT = 5;
+const SLOW_FRAME_COUNT = 12;
+const SLOPE = 2;
+const TOL = 0.2;
+const MAX_LAG_CENTS = 0.5;
+const SETTLED_FRAME_COUNT = 5;
+const SETTLED_RANGE_CENTS = 2;
+const NOISE_DEVIATIONS = 1;
 
-/** Averages the pitch while it is steady, and starts afresh when it moves. */
+/** A slow average for steadiness, kept within reach of a fast one so that it follows a peg. */
 export class PitchSmoother {
   private recentCents: number[] = [];
 
-  /** Adds one frame and returns the smoothed pitch in cents. */
-  addFrame(partials: readonly PartialPitch[]): number {
-    const { cents, variance } = combinePartials(partials);
-    const threshold = Math.max(
-      MIN_CHANGE_CENTS,
-      MIN_CHANGE_DEVIATIONS * Math.sqrt(variance),
+  addFrame({ cents, variance }: PitchEstimate): {
+    cents: number;
+    isSettled: boolean;
+  } {
+    const { recentCents } = this;
+    if (recentCents.push(cents) > SLOW_FRAME_COUNT) {
+      recentCents.shift();
+    }
+    const noiseCents = NOISE_DEVIATIONS * Math.sqrt(variance);
+    const fastCents = computeMean(recentCents.slice(-FAST_FRAME_COUNT));
+    const lagCents =
+      MAX_LAG_CENTS +
+      noiseCents +
+      SLOPE * Math.abs(cents - (recentCents[recentCents.length - 2] ?? cents));
+    const mid = clamp(
+      computeMean(recentCents),
+      fastCents - TOL - noiseCents,
+      fastCents + TOL + noiseCents,
     );
-    if (Math.abs(cents - computeMean(this.recentCents)) > threshold) {
-      this.reset();
-    }
-    if (this.recentCents.push(cents) > MAX_AVERAGED_COUNT) {
-      this.recentCents.shift();
-    }
-    return computeMean(this.recentCents);
-  }
-
-  isSettled(): boolean {
-    return this.recentCents.length >= SETTLED_COUNT;
+    const latest = recentCents.slice(-SETTLED_FRAME_COUNT);
+    return {
+      cents: clamp(mid, cents - lagCents, cents + lagCents),
+      isSettled:
+        latest.length === SETTLED_FRAME_COUNT &&
+        Math.max(...latest) - Math.min(...latest) <
+          SETTLED_RANGE_CENTS + noiseCents,
+    };
   }
 
   reset(): void {

@@ -1,22 +1,34 @@
-import { PITCH_PARTIAL_COUNT } from '../partials';
-import { findMaxPower, sumPower, type Peak } from '../peakFinder';
-import type { StringFit } from './stringSearch';
+import { findMaxPower, sumPower } from '../peakFinder';
+import type { StringFit } from './stringFit';
+import type { StrumSpectrum } from './strumSpectrum';
 
-const MIN_RELATIVE_POWER = 0.003;
-const MIN_EVIDENCE = 1;
+// About one strummed string in twenty is muted or missed.
+const MIN_EVIDENCE = Math.log(1 / 20);
+// Relative to the strongest peak. A string weaker than this is ringing in sympathy.
+const MIN_STRING_POWER = 0.002;
+const MIN_LONE_FUNDAMENTAL_POWER = 0.02;
 
-export function isSounding(fit: StringFit, peaks: readonly Peak[]): boolean {
-  const low = fit.partials.filter(
-    ({ candidate }) => candidate.harmonic <= PITCH_PARTIAL_COUNT,
+/** Whether the spectrum is likelier with the fitted string than without it. */
+export function isSounding(
+  { observations, score }: StringFit,
+  spectrum: StrumSpectrum,
+  stringIndex: number,
+): boolean {
+  const maxPower = findMaxPower(spectrum.peaks);
+  // A dull string misses most of its partials, but nothing else can explain its fundamental.
+  const hasOwnFundamental = observations.some(
+    ({ partial, peak, isShared }) =>
+      partial.harmonic === 1 &&
+      !isShared &&
+      peak.power > MIN_LONE_FUNDAMENTAL_POWER * maxPower,
   );
-  const evidence = fit.partials.reduce(
-    (sum, { candidate, ownership }) => sum + candidate.salience * ownership,
-    0,
+  const evidence = spectrum.partialsByString[stringIndex].reduce(
+    (sum, partial) => sum + Math.log(partial.missProbability),
+    score,
   );
+  const power = sumPower(observations.map(({ peak }) => peak));
   return (
-    low.length >= 2 &&
-    evidence > MIN_EVIDENCE &&
-    sumPower(low.map(({ candidate }) => candidate.peak)) >
-      MIN_RELATIVE_POWER * findMaxPower(peaks)
+    hasOwnFundamental ||
+    (evidence > MIN_EVIDENCE && power > MIN_STRING_POWER * maxPower)
   );
 }

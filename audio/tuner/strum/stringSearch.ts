@@ -1,95 +1,143 @@
-import type { Observation } from './sharedPeaks';
+import { shiftByCents } from '../../../theory/pitch';
+import type { OtherStrings } from './otherStrings';
 import {
   computeScatterVariance,
-  observePartial,
+  MAX_OFFSET_CENTS,
   predictCents,
   predictVariance,
-  PRIOR_STRING,
-  type StiffString,
-} from './stiffString';
+  STRING_PRIORS,
+  updateString,
+} from '../stiffString';
+import type { Observation, StringFit } from './stringFit';
+import type { ExpectedPartial, StrumSpectrum } from './strumSpectrum';
 
-export interface StringFit {
-  string: StiffString;
-  /** The observations taken as the string's partials, lowest first. */
-  partials: readonly Observation[];
-  /** A log-likelihood ratio against the string being silent. */
-  score: number;
-}
+type Beam = readonly StringFit[];
 
-const BEAM_WIDTH = 6;
-const MAX_SQUARED_DEVIATIONS = 12;
-// The evidence of any peak in the right position, and the extra for a salient one of the string's own.
-const MATCH_SCORE = 2;
-const OWN_PEAK_SCORE = 5;
-const HALF_SCORE_HARMONIC = 8;
+const BEAM_WIDTH = 3;
+// A fit this far behind the best does not catch up.
+const BEAM_SCORE_RANGE = 12;
+const MAX_DEVIATIONS = 3.5;
+const MAX_SEARCH_CENTS = MAX_OFFSET_CENTS + 8;
+const MAX_LOWEST_HARMONIC = 3;
 // Stiffness only sharpens partials; this much the other way is measurement error.
 const MIN_STRETCH = -0.03;
 
-function insertFit(beam: StringFit[], fit: StringFit): void {
-  let index = Math.min(beam.length, BEAM_WIDTH - 1);
-  for (; index > 0 && beam[index - 1].score < fit.score; index--) {
-    beam[index] = beam[index - 1];
-  }
-  beam[index] = fit;
-}
-
-/** Keeps the best of: each fit unchanged, and each fit extended by one of `observations`. */
-function extendBeam(
-  beam: readonly StringFit[],
-  observations: readonly Observation[],
-  harmonic: number,
-): StringFit[] {
-  const extended = beam.slice();
+/** The indices of the peaks close to where some fit predicts `partial`. */
+function findCandidatePeaks(
+  { lines, resolutionHz }: StrumSpectrum,
+  beams: readonly Beam[],
+  { harmonic, nominalHz }: ExpectedPartial,
+): number[] {
+  const indices: number[] = [];
   const scatterVariance = computeScatterVariance(harmonic);
-  const ownPeakScore =
-    (2 * OWN_PEAK_SCORE) / (1 + harmonic / HALF_SCORE_HARMONIC);
-  for (const fit of beam) {
-    const expectedCents = predictCents(fit.string, harmonic);
-    const expectedVariance =
-      predictVariance(fit.string, harmonic) + scatterVariance;
-    for (const observation of observations) {
-      const { candidate, ownership, variance } = observation;
-      const error = candidate.cents - expectedCents;
-      const squaredDeviations = (error * error) / (expectedVariance + variance);
-      if (squaredDeviations > MAX_SQUARED_DEVIATIONS) {
-        continue;
-      }
-      const score =
-        fit.score +
-        MATCH_SCORE +
-        ownPeakScore * candidate.salience * ownership -
-        (squaredDeviations + Math.log(expectedVariance + variance)) / 2;
-      if (
-        extended.length === BEAM_WIDTH &&
-        score <= extended[BEAM_WIDTH - 1].score
-      ) {
-        continue;
-      }
-      const string = observePartial(
-        fit.string,
-        harmonic,
-        candidate.cents,
-        scatterVariance + variance,
+  for (const beam of beams) {
+    for (const { string } of beam) {
+      const cents = predictCents(string, harmonic);
+      const radiusCents = Math.min(
+        MAX_SEARCH_CENTS,
+        MAX_DEVIATIONS *
+          Math.sqrt(predictVariance(string, harmonic) + scatterVariance),
       );
-      if (string.stretch > MIN_STRETCH) {
-        insertFit(extended, {
-          string,
-          partials: [...fit.partials, observation],
-          score,
-        });
+      const start = lines.findFirstAbove(
+        shiftByCents(nominalHz, cents - radiusCents) - resolutionHz,
+      );
+      const end = lines.findFirstAbove(
+        shiftByCents(nominalHz, cents + radiusCents) + resolutionHz,
+      );
+      for (let index = start; index < end; index++) {
+        if (!indices.includes(index)) {
+          indices.push(index);
+        }
       }
     }
   }
-  return extended;
+  return indices;
 }
 
-/** Beam search, from the fundamental up, for the stiff string that best explains the observations of each partial. */
+function scoreExtension(
+  { string, score }: StringFit,
+  observation: Observation,
+  variance: number,
+): number {
+  const { harmonic } = observation.partial;
+  const error = observation.cents - predictCents(string, harmonic);
+  const errorVariance = predictVariance(string, harmonic) + variance;
+  const squaredDeviations = (error * error) / errorVariance;
+  return squaredDeviations > MAX_DEVIATIONS * MAX_DEVIATIONS
+    ? -Infinity
+    : score +
+        observation.evidence -
+        (squaredDeviations + Math.log(2 * Math.PI * errorVariance)) / 2;
+}
+
+// Only the best fit through each peak survives, which keeps the beam diverse.
+function extendBestFit(beam: Beam, observation: Observation): StringFit | null {
+  const { harmonic } = observation.partial;
+  const variance = computeScatterVariance(harmonic) + observation.variance;
+  let bestFit: StringFit | null = null;
+  let bestScore = -Infinity;
+  for (const fit of beam) {
+    const score = scoreExtension(fit, observation, variance);
+    if (score > bestScore) {
+      bestFit = fit;
+      bestScore = score;
+    }
+  }
+  return (
+    bestFit && {
+      string: updateString(
+        bestFit.string,
+        harmonic,
+        observation.cents,
+        variance,
+      ),
+      observations: bestFit.observations.concat(observation),
+      score: bestScore,
+    }
+  );
+}
+
+/** Keeps the best of: each fit with `harmonic` missed, and each fit with one of `observations`. */
+function extendBeam(
+  beam: Beam,
+  observations: readonly Observation[],
+  harmonic: number,
+): Beam {
+  const fits = beam.filter(
+    fit => harmonic < MAX_LOWEST_HARMONIC || fit.observations.length > 0,
+  );
+  for (const observation of observations) {
+    const fit = extendBestFit(beam, observation);
+    if (fit && fit.string.stretch > MIN_STRETCH) {
+      fits.push(fit);
+    }
+  }
+  return fits
+    .sort(compareScores)
+    .filter(
+      (fit, rank) =>
+        rank < BEAM_WIDTH && fit.score > fits[0].score - BEAM_SCORE_RANGE,
+    );
+}
+
+function compareScores(a: StringFit, b: StringFit): number {
+  return b.score - a.score;
+}
+
+/** Beam search, from the fundamental up, for the stiff string that best explains what `others` do not. */
 export function searchString(
-  observationsByPartial: readonly (readonly Observation[])[],
-): StringFit {
-  let beam: StringFit[] = [{ string: PRIOR_STRING, partials: [], score: 0 }];
-  observationsByPartial.forEach((observations, index) => {
-    beam = extendBeam(beam, observations, index + 1);
-  });
-  return beam[0];
+  spectrum: StrumSpectrum,
+  stringIndex: number,
+  others: OtherStrings,
+): StringFit | undefined {
+  let beams: Beam[] = STRING_PRIORS.map(({ string, probability }) => [
+    { string, observations: [], score: Math.log(probability) },
+  ]);
+  for (const partial of spectrum.partialsByString[stringIndex]) {
+    const observations = findCandidatePeaks(spectrum, beams, partial).map(
+      index => others.observePeak(index, partial),
+    );
+    beams = beams.map(beam => extendBeam(beam, observations, partial.harmonic));
+  }
+  return beams.flat().sort(compareScores)[0];
 }

@@ -1,88 +1,71 @@
-import {
-  combinePartials,
-  PITCH_PARTIAL_COUNT,
-  type PartialPitch,
-} from '../partials';
-import type { Peak } from '../peakFinder';
-import { listCandidates } from './candidates';
-import { estimateExplainedPowers, weighCandidate } from './sharedPeaks';
+import { combinePartials, PITCH_PARTIAL_COUNT } from '../partials';
+import { OtherStrings } from './otherStrings';
 import {
   computeScatterVariance,
   predictCents,
   predictVariance,
-} from './stiffString';
+} from '../stiffString';
+import type { StringFit, StringState } from './stringFit';
 import { isSounding } from './stringPresence';
-import { searchString, type StringFit } from './stringSearch';
+import { searchString } from './stringSearch';
+import type { StrumSpectrum } from './strumSpectrum';
 
 const ROUND_COUNT = 3;
 
+const OUTL = 0.2;
+const REV = 0;
+const KEEP = 1;
+
 /**
- * Fits each string to the peaks that the others leave unexplained; null for a
- * silent string. Low strings go first, as they have partials that no other shares.
+ * Fits each string in turn against the others, yielding after each so that the
+ * caller can spread the work. Low strings go first: they have partials that no
+ * other shares.
  */
-export function fitStrings(
-  peaks: readonly Peak[],
+export function* fitStrings(
+  spectrum: StrumSpectrum,
   targetsHz: readonly number[],
-  resolutionHz: number,
-): (StringFit | null)[] {
-  const candidates = listCandidates(peaks, targetsHz);
+): Generator<void, StringState[]> {
   const order = [...targetsHz.keys()].sort(
     (a, b) => targetsHz[a] - targetsHz[b],
   );
-  const fits: (StringFit | null)[] = targetsHz.map(() => null);
+  const states = targetsHz.map((): StringState => 'unknown');
 
   for (let round = 0; round < ROUND_COUNT; round++) {
-    for (const stringIndex of order) {
-      fits[stringIndex] = null;
-      const explainedPowers = estimateExplainedPowers(
-        fits.map(fit => fit?.partials ?? []),
-        peaks.length,
-      );
+    for (const index of (REV >> round) & 1 ? [...order].reverse() : order) {
+      states[index] = 'silent';
       const fit = searchString(
-        candidates[stringIndex].map(partialCandidates =>
-          partialCandidates.map(candidate =>
-            weighCandidate(
-              candidate,
-              explainedPowers[candidate.peakIndex],
-              resolutionHz,
-            ),
-          ),
-        ),
+        spectrum,
+        index,
+        new OtherStrings(spectrum, states),
       );
-      fits[stringIndex] = isSounding(fit, peaks) ? fit : null;
+      // No string is ruled out in the first round, while a lower one may hold its peaks.
+      if (fit && (round < KEEP || isSounding(fit, spectrum, index))) {
+        states[index] = fit;
+      }
+      yield;
     }
   }
-  return fits;
+  return states;
 }
 
-/** A partial's own peak where that is clean, and the fitted curve where it is merged or missing. */
-function estimatePartial(
-  fit: StringFit,
-  targetHz: number,
-  harmonic: number,
-): PartialPitch {
-  const frequencyHz = harmonic * targetHz;
-  const cents = predictCents(fit.string, harmonic);
-  const variance =
-    predictVariance(fit.string, harmonic) + computeScatterVariance(harmonic);
-  const observation = fit.partials.find(
-    ({ candidate }) => candidate.harmonic === harmonic,
-  );
-  if (!observation) {
-    return { frequencyHz, cents, variance };
-  }
-  const gain = variance / (variance + observation.variance);
-  return {
-    frequencyHz,
-    cents: cents + gain * (observation.candidate.cents - cents),
-    variance: gain * observation.variance,
-  };
-}
-
-export function computeOffsetCents(fit: StringFit, targetHz: number): number {
-  return combinePartials(
-    Array.from({ length: PITCH_PARTIAL_COUNT }, (_, index) =>
-      estimatePartial(fit, targetHz, index + 1),
-    ),
-  ).cents;
+/** Each low partial counts by its own peak where that is clean, and by the fitted curve where it is merged. */
+export function computeOffsetCents({
+  string,
+  observations,
+}: StringFit): number {
+  const partials = observations
+    .filter(({ partial }) => partial.harmonic <= PITCH_PARTIAL_COUNT)
+    .map(({ partial: { harmonic }, peak, cents, variance }) => {
+      const curveCents = predictCents(string, harmonic);
+      const curveVariance =
+        predictVariance(string, harmonic) + computeScatterVariance(harmonic);
+      const gain = curveVariance / (curveVariance + variance);
+      return {
+        frequencyHz: peak.frequencyHz,
+        power: peak.power,
+        cents: curveCents + gain * (cents - curveCents),
+        variance: gain * variance + OUTL * (cents - curveCents) ** 2,
+      };
+    });
+  return combinePartials(partials).cents;
 }

@@ -10,21 +10,33 @@ export interface StiffString {
   stretchVariance: number;
 }
 
-const OFFSET_DEVIATION = 50;
-const TYPICAL_STRETCH = 0.06;
-const STRETCH_DEVIATION = 0.08;
+/** A string farther than this from its target is not read from a strum. */
+export const MAX_OFFSET_CENTS = 100;
 
-/** The estimate before any partial is known. A stretch of 0.06 is an inharmonicity B of 7e-5. */
-export const PRIOR_STRING: StiffString = {
-  offset: 0,
-  stretch: TYPICAL_STRETCH,
-  offsetVariance: OFFSET_DEVIATION ** 2,
-  covariance: 0,
-  stretchVariance: STRETCH_DEVIATION ** 2,
-};
+function createPrior(stretch: number, stretchDeviation: number): StiffString {
+  return {
+    offset: 0,
+    stretch,
+    offsetVariance: (MAX_OFFSET_CENTS / 2) ** 2,
+    covariance: 0,
+    stretchVariance: stretchDeviation ** 2,
+  };
+}
+
+/**
+ * Stretch is 866 times the inharmonicity B. Most strings are thin or wound on a
+ * thin core, with B near 4e-5; thick plain strings and bass strings reach 5e-4.
+ */
+export const STRING_PRIORS = [
+  { string: createPrior(0.035, 0.02), probability: 0.85 },
+  { string: createPrior(0.15, 0.12), probability: 0.15 },
+];
+
+/** A prior that leaves the stretch to the measurements. */
+export const UNKNOWN_STRING = createPrior(0, 0.5);
 
 const BRIDGE_SCATTER_CENTS = 3.5;
-const MIN_SCATTER_CENTS = 0.6;
+const MIN_SCATTER_CENTS = 0.4;
 
 /**
  * The variance, in cents², of a real partial about the stiff-string curve. A
@@ -48,7 +60,7 @@ export function predictVariance(string: StiffString, harmonic: number): number {
 }
 
 /** The Kalman update for one partial measured at `cents` with `variance`. */
-export function observePartial(
+export function updateString(
   string: StiffString,
   harmonic: number,
   cents: number,

@@ -1,0 +1,197 @@
+import { computeCents, shiftByCents } from '../../../theory/pitch';
+import { computePeakVariance, convertSpanToCents } from '../partials';
+import {
+  computeScatterVariance,
+  MAX_OFFSET_CENTS,
+  predictCents,
+  predictVariance,
+  type StiffString,
+} from '../stiffString';
+import {
+  isFitted,
+  type Observation,
+  type StringFit,
+  type StringState,
+} from './stringFit';
+import type { ExpectedPartial, StrumSpectrum } from './strumSpectrum';
+
+// Two sinusoids this many resolution steps apart, in total, make one peak.
+const MERGE_WIDTH = 2.5;
+// How far a partial's level follows that of its two neighbors, from 0 to 1.
+const ENVELOPE_CORRELATION = 0.6;
+// Sum tones of lower partials ("phantom partials") have as little as a quarter of the stretch.
+const PHANTOM_STRETCH_RATIO = 0.25;
+// Phantoms and the string's second plane of vibration put weaker peaks beside a partial.
+const SIDE_PEAK_PROBABILITY = 0.4;
+const SIDE_PEAK_POWER_RATIO = 0.15;
+const SIDE_PEAK_SPREAD = 1.3;
+const SIDE_PEAK_DEVIATIONS = 3;
+// Strings are mostly out of tune by similar amounts.
+const UNKNOWN_STRING_SPAN_CENTS = 40;
+const UNKI = 4;
+
+/** The density, per neper, of a partial's level: log-logistic, about 8 dB wide. */
+function computeLevelDensity(power: number, typicalPower: number): number {
+  const sum = power + typicalPower;
+  return (power * typicalPower) / (sum * sum);
+}
+
+/** What the other strings explain of each peak, and so what it says about one more string. */
+export class OtherStrings {
+  private readonly spectrum: StrumSpectrum;
+  /** Per peak: the expected power of the partials assigned to it. */
+  private readonly assignedPowers: Float64Array;
+  /** Per peak: the expected power of partials close enough to shift it or to be confused with it. */
+  private readonly nearbyPowers: Float64Array;
+  /** Per peak: the density of peaks like it that are no assigned partial. */
+  private readonly strayDensities: Float64Array;
+
+  constructor(spectrum: StrumSpectrum, states: readonly StringState[]) {
+    this.spectrum = spectrum;
+    this.assignedPowers = new Float64Array(spectrum.peaks.length);
+    this.nearbyPowers = new Float64Array(spectrum.peaks.length);
+    this.strayDensities = spectrum.strayDensities.slice();
+
+    const typicalPowers = new Float64Array(spectrum.peaks.length);
+    for (const fit of states.filter(isFitted)) {
+      for (const { peakIndex, partial } of fit.observations) {
+        typicalPowers[peakIndex] += partial.typicalPower;
+      }
+    }
+    states.forEach((state, index) => {
+      const partials = spectrum.partialsByString[index];
+      if (isFitted(state)) {
+        this.addFittedString(state, partials, typicalPowers);
+      } else if (state === 'unknown') {
+        partials
+          .slice(0, UNKK)
+          .forEach(partial => this.addUnknownPartial(partial));
+      }
+    });
+  }
+
+  observePeak(peakIndex: number, partial: ExpectedPartial): Observation {
+    const { peaks, resolutionHz } = this.spectrum;
+    const peak = peaks[peakIndex];
+    const assignedPower = this.assignedPowers[peakIndex];
+    const densityWith = computeLevelDensity(
+      peak.power,
+      assignedPower + partial.typicalPower,
+    );
+    const densityWithout =
+      this.strayDensities[peakIndex] +
+      computeLevelDensity(peak.power, assignedPower) /
+        convertSpanToCents(MERGE_WIDTH * resolutionHz, peak.frequencyHz);
+    const otherPower = assignedPower + this.nearbyPowers[peakIndex];
+    // A peak stronger than expected may owe the excess to either string.
+    const excess = Math.sqrt(peak.power / (otherPower + partial.typicalPower));
+    return {
+      partial,
+      peak,
+      peakIndex,
+      cents: computeCents(peak.frequencyHz, partial.nominalHz),
+      variance: computePeakVariance(peak, resolutionHz, otherPower * excess),
+      evidence: Math.log(
+        densityWith / (densityWithout * partial.missProbability),
+      ),
+      isShared: this.isExplained(peakIndex),
+    };
+  }
+
+  isExplained(peakIndex: number): boolean {
+    return this.assignedPowers[peakIndex] + this.nearbyPowers[peakIndex] > 0;
+  }
+
+  // Each partial's power is judged by its neighbors, since its own peak may hide another string.
+  private addFittedString(
+    { string, observations }: StringFit,
+    partials: readonly ExpectedPartial[],
+    typicalPowers: Float64Array,
+  ): void {
+    const gains = observations.map(
+      ({ peak, peakIndex }) => peak.power / typicalPowers[peakIndex],
+    );
+    let next = 0;
+    for (const partial of partials) {
+      const gainBelow = gains[Math.max(0, next - 1)];
+      const peakIndex =
+        observations[next]?.partial === partial
+          ? observations[next++].peakIndex
+          : null;
+      const gainAbove = gains[Math.min(gains.length - 1, next)];
+      const power =
+        partial.typicalPower *
+        (gainBelow * gainAbove) ** (ENVELOPE_CORRELATION / 2);
+      if (peakIndex !== null) {
+        this.assignedPowers[peakIndex] += power;
+      }
+      this.addSidePeaks(string, partial, power, peakIndex);
+    }
+  }
+
+  private addSidePeaks(
+    string: StiffString,
+    { harmonic, nominalHz }: ExpectedPartial,
+    power: number,
+    assignedIndex: number | null,
+  ): void {
+    const { peaks, lines, resolutionHz } = this.spectrum;
+    const cents = predictCents(string, harmonic);
+    const phantomRadiusCents =
+      ((1 - PHANTOM_STRETCH_RATIO) * (cents - string.offset)) / 2;
+    const centerHz = shiftByCents(nominalHz, cents - phantomRadiusCents);
+    const centsPerHz = convertSpanToCents(1, centerHz);
+    const spreadCents = Math.sqrt(
+      predictVariance(string, harmonic) +
+        computeScatterVariance(harmonic) +
+        phantomRadiusCents ** 2 +
+        (SIDE_PEAK_SPREAD * resolutionHz * centsPerHz) ** 2,
+    );
+    const spreadHz = spreadCents / centsPerHz;
+    const end = lines.findFirstAbove(
+      centerHz + SIDE_PEAK_DEVIATIONS * spreadHz,
+    );
+    for (
+      let index = lines.findFirstAbove(
+        centerHz - SIDE_PEAK_DEVIATIONS * spreadHz,
+      );
+      index < end;
+      index++
+    ) {
+      if (index !== assignedIndex) {
+        const proximity = Math.exp(
+          -(((peaks[index].frequencyHz - centerHz) / spreadHz) ** 2) / 2,
+        );
+        this.nearbyPowers[index] += power * proximity;
+        this.strayDensities[index] +=
+          (SIDE_PEAK_PROBABILITY *
+            proximity *
+            computeLevelDensity(
+              peaks[index].power,
+              SIDE_PEAK_POWER_RATIO * power,
+            )) /
+          (Math.sqrt(2 * Math.PI) * spreadCents);
+      }
+    }
+  }
+
+  private addUnknownPartial({
+    nominalHz,
+    typicalPower,
+  }: ExpectedPartial): void {
+    const { peaks, lines } = this.spectrum;
+    const end = lines.findFirstAbove(shiftByCents(nominalHz, MAX_OFFSET_CENTS));
+    for (
+      let index = lines.findFirstAbove(
+        shiftByCents(nominalHz, -MAX_OFFSET_CENTS),
+      );
+      index < end;
+      index++
+    ) {
+      const density = computeLevelDensity(peaks[index].power, typicalPower);
+      this.strayDensities[index] += density / UNKNOWN_STRING_SPAN_CENTS;
+      this.nearbyPowers[index] += UNKI * density * typicalPower;
+    }
+  }
+}
+const UNKK = 8;

@@ -1,0 +1,68 @@
+import {
+  findMaxPower,
+  isClearOfNoise,
+  sumPower,
+  type Peak,
+} from '../peakFinder';
+import { OtherStrings } from './otherStrings';
+import { isFitted, type StringFit, type StringState } from './stringFit';
+import type { StrumSpectrum } from './strumSpectrum';
+
+// In resolution steps.
+const CLUSTER_RADIUS = 5;
+// The limits below are shares of the power of all peaks.
+const MIN_ISOLATED_SHARE = 0.6;
+const MIN_LONE_STRING_SHARE = 0.95;
+const MIN_EXPLAINED_SHARE = 0.6;
+const MIN_EXPLAINED_SHARE_OF_PARTIAL_STRUM = 0.96;
+
+/** A ringing string puts its power into isolated peaks; a gliding voice smears it over clusters. */
+export function isRinging({
+  peaks,
+  lines,
+  resolutionHz,
+}: StrumSpectrum): boolean {
+  const radiusHz = CLUSTER_RADIUS * resolutionHz;
+  const isIsolated = ({ frequencyHz, power }: Peak) => {
+    const start = lines.findFirstAbove(frequencyHz - radiusHz);
+    const end = lines.findFirstAbove(frequencyHz + radiusHz);
+    return power === findMaxPower(peaks.slice(start, end));
+  };
+  //LOG LOG('iso', sumPower(peaks.filter(isClearOfNoise).filter(isIsolated)) / sumPower(peaks));
+  return (
+    sumPower(peaks.filter(isClearOfNoise).filter(isIsolated)) >
+    MIN_ISOLATED_SHARE * sumPower(peaks)
+  );
+}
+
+// One string may be far out of tune, but several missing strings and other notes make a fretted chord.
+function isFrettedChord(
+  spectrum: StrumSpectrum,
+  states: readonly StringState[],
+): boolean {
+  const strings = new OtherStrings(spectrum, states);
+  const explainedPower = sumPower(
+    spectrum.peaks.filter((_, index) => strings.isExplained(index)),
+  );
+  const unheardCount = states.filter(state => !isFitted(state)).length;
+  const minShare =
+    unheardCount > 1
+      ? MIN_EXPLAINED_SHARE_OF_PARTIAL_STRUM
+      : MIN_EXPLAINED_SHARE;
+  //LOG LOG('ex'+unheardCount, explainedPower / sumPower(spectrum.peaks));
+  return explainedPower < minShare * sumPower(spectrum.peaks);
+}
+
+/** Per string, its fit if it was played open: none of a fretted chord, and no sympathizer of a lone string. */
+export function selectStrummedStrings(
+  spectrum: StrumSpectrum,
+  states: readonly StringState[],
+): (StringFit | null)[] {
+  const minLonePower = MIN_LONE_STRING_SHARE * sumPower(spectrum.peaks);
+  const fits = isFrettedChord(spectrum, states) ? [] : states.filter(isFitted);
+  const loneFit = fits.find(
+    fit => sumPower(fit.observations.map(({ peak }) => peak)) > minLonePower,
+  );
+  const strummedFits = loneFit ? [loneFit] : fits;
+  return states.map(state => strummedFits.find(fit => fit === state) ?? null);
+}
