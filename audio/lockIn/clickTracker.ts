@@ -43,7 +43,7 @@ export class ClickTracker {
 
   /** The latest origin, or null until enough clicks have been detected. */
   get originS(): number | null {
-    return this.matches.at(-1)?.originS ?? null;
+    return this.matches[this.matches.length - 1]?.originS ?? null;
   }
 
   /** `detected` is in capture time. */
