@@ -10,10 +10,8 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { AudioProvider } from '../../contexts/audio';
 import { createQueryClient } from '../../contexts/queryClient';
 import { ServicesContext } from '../../contexts/services';
-import { SettingsContext } from '../../contexts/settings';
 import { useMicrophone } from '../../contexts/useMicrophone';
 import { usePlayback } from '../../contexts/usePlayback';
-import { settingsSchema } from '../../model/settings';
 import { flushPromises } from '../support/flushPromises';
 import {
   createFakePermissions,
@@ -52,20 +50,17 @@ function setAppState(state: AppStateStatus) {
 async function renderScreenHook<Result>(useHook: () => Result, overrides = {}) {
   const services = await createTestServices(overrides);
   const queryClient = createQueryClient();
-  const settings = settingsSchema.parse({});
   const wrapper = ({ children }: { children: ReactNode }) => (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <SettingsContext value={settings}>
-          <AudioProvider>
-            <NavigationContainer ref={navigation}>
-              <Stack.Navigator>
-                <Stack.Screen name="Tune">{() => children}</Stack.Screen>
-                <Stack.Screen name="More">{() => null}</Stack.Screen>
-              </Stack.Navigator>
-            </NavigationContainer>
-          </AudioProvider>
-        </SettingsContext>
+        <AudioProvider>
+          <NavigationContainer ref={navigation}>
+            <Stack.Navigator>
+              <Stack.Screen name="Tune">{() => children}</Stack.Screen>
+              <Stack.Screen name="More">{() => null}</Stack.Screen>
+            </Stack.Navigator>
+          </NavigationContainer>
+        </AudioProvider>
       </QueryClientProvider>
     </ServicesContext>
   );

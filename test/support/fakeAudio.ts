@@ -1,3 +1,4 @@
+import { splitIntoBlocks } from '../../dev/signals/blocks';
 import {
   createDriverOutput,
   type SourceNodeOptions,
@@ -61,8 +62,8 @@ export function createFakeAudioSource(
       if (!handleBlock) {
         throw new Error('feed called without an open capture stream');
       }
-      for (let start = 0; start < samples.length; start += BLOCK_FRAME_COUNT) {
-        handleBlock?.(samples.slice(start, start + BLOCK_FRAME_COUNT));
+      for (const block of splitIntoBlocks(samples, BLOCK_FRAME_COUNT)) {
+        handleBlock?.(block.slice());
       }
     },
     interrupt() {
