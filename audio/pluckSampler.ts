@@ -9,7 +9,10 @@ export interface PluckSample {
   frequencyHz: number | null;
 }
 
-/** Takes one settled pitch from each pluck. */
+/**
+ * Takes one settled pitch from each pluck. It measures the first partial, because
+ * fretting increases a string's inharmonicity and so sharpens the higher ones.
+ */
 export class PluckSampler {
   private readonly tuner: SingleTuner;
   private sampledPluckCount = 0;
@@ -24,13 +27,15 @@ export class PluckSampler {
     if (reading === null || reading.pluckCount === this.sampledPluckCount) {
       return null;
     }
-    const { frequencyHz, isLive, isSettled, ageSeconds } = reading;
+    const { isLive, isSettled, ageSeconds } = reading;
     const hasExpired = !isLive || ageSeconds > MAX_SAMPLE_AGE_SECONDS;
     const isReady = isSettled && ageSeconds >= SAMPLE_AGE_SECONDS;
     if (!hasExpired && !isReady) {
       return null;
     }
     this.sampledPluckCount = reading.pluckCount;
-    return { frequencyHz: hasExpired ? null : frequencyHz };
+    return {
+      frequencyHz: hasExpired ? null : this.tuner.measureFirstPartialHz(),
+    };
   }
 }

@@ -38,7 +38,7 @@ function getStepDetail(
       : 'Let it ring for a second.';
   }
   return isInTune(currentOpenCents)
-    ? 'Fret it as lightly as you play.'
+    ? 'Fret it with your usual pressure.'
     : `The open string is ${formatOffset(currentOpenCents)}.`;
 }
 

@@ -12,7 +12,7 @@ import {
 import type { CentsPerString } from '../cents';
 import type { StringTarget } from './stringTargets';
 
-/** About four seconds of readings. */
+/** Four to five seconds of readings. */
 export const TRACE_LENGTH = 120;
 
 export type TunerMode = 'strum' | 'single';

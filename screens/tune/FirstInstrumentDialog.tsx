@@ -1,14 +1,13 @@
 import { useSaveInstrument } from '../../contexts/queries/instruments';
 import { useDraft } from '../../contexts/useDraft';
-import { Button } from '../../controls/Button';
-import { Columns } from '../../controls/Columns';
-import { Dialog } from '../../controls/Dialog';
+import { FormDialog } from '../../controls/FormDialog';
 import { InstrumentFields } from '../../controls/InstrumentFields';
 import { Notice } from '../../controls/Notice';
 import {
   buildInstrument,
   createInstrumentForm,
   instrumentFormSchema,
+  type InstrumentForm,
 } from '../../model/instrumentForm';
 import type { Tuning } from '../../model/tuning';
 
@@ -27,31 +26,21 @@ export function FirstInstrumentDialog({
   const draft = useDraft(instrumentFormSchema, createInstrumentForm(tuning));
   const saveInstrument = useSaveInstrument();
 
-  function submitForm() {
-    const form = draft.submit();
-    if (form) {
-      const instrument = buildInstrument(form);
-      saveInstrument.mutate(instrument, {
-        onSuccess: () => onCreated(instrument.id),
-      });
-    }
+  function createInstrument(form: InstrumentForm) {
+    const instrument = buildInstrument(form);
+    saveInstrument.mutate(instrument, {
+      onSuccess: () => onCreated(instrument.id),
+    });
   }
 
   return (
-    <Dialog
+    <FormDialog
       title="Which instrument is this?"
+      draft={draft}
+      submitLabel="Save"
+      isBusy={saveInstrument.isPending}
+      onSubmit={createInstrument}
       onDismiss={onCancel}
-      footer={
-        <Columns>
-          <Button label="Cancel" onPress={onCancel} />
-          <Button
-            type="primary"
-            label="Save"
-            disabled={saveInstrument.isPending}
-            onPress={submitForm}
-          />
-        </Columns>
-      }
     >
       {saveInstrument.isError && (
         <Notice
@@ -61,6 +50,6 @@ export function FirstInstrumentDialog({
         />
       )}
       <InstrumentFields draft={draft} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,16 +1,12 @@
 import { usePlayback } from '../../contexts/usePlayback';
-import { Columns } from '../../controls/Columns';
 import { IconButton } from '../../controls/IconButton';
 import { MicrophoneNotice } from '../../controls/MicrophoneNotice';
 import { Screen } from '../../controls/Screen';
-import {
-  InstrumentPicker,
-  TuningPicker,
-} from '../../controls/SelectionPickers';
 import type { ScreenProps } from '../../routes';
 import { CapoPicker } from './tuner/CapoPicker';
 import { TunerContext } from './tuner/tunerContext';
 import { TunerFooter } from './tuner/TunerFooter';
+import { TunerPickers } from './tuner/TunerPickers';
 import { TunerView } from './tuner/TunerView';
 import { useTunerMicrophone } from './tuner/useTunerMicrophone';
 import { useTunerStore } from './tuner/useTunerStore';
@@ -38,12 +34,7 @@ export default function TuneScreen({ navigation }: ScreenProps<'Tune'>) {
             />
           </>
         }
-        panel={
-          <Columns>
-            <InstrumentPicker />
-            <TuningPicker />
-          </Columns>
-        }
+        panel={<TunerPickers />}
         footer={<TunerFooter playback={playback} />}
       >
         <MicrophoneNotice

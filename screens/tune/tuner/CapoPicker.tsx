@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { useSettings, useUpdateSettings } from '../../../contexts/settings';
+import { createIntegerOptions } from '../../../controls/Option';
 import { PickerTrigger } from '../../../controls/PickerTrigger';
 import { MAX_CAPO_FRET } from '../../../model/settings';
 
-const CAPO_OPTIONS = Array.from({ length: MAX_CAPO_FRET + 1 }, (_, fret) => ({
-  value: fret,
-  label: fret === 0 ? 'No capo' : `Capo ${fret}`,
-}));
+const CAPO_OPTIONS = createIntegerOptions(0, MAX_CAPO_FRET, fret =>
+  fret === 0 ? 'No capo' : `Capo ${fret}`,
+);
 
 export function CapoPicker() {
   const { capoFret } = useSettings();

@@ -33,18 +33,20 @@ export function StringGrid({ Cell, style }: StringGridProps) {
   const rowCount = Math.ceil(
     targets.length / Math.floor(gridWidth / MIN_CELL_WIDTH),
   );
-  const cellWidth = Math.floor(
-    gridWidth / Math.ceil(targets.length / rowCount),
-  );
+  const columnCount = Math.ceil(targets.length / rowCount);
+  const cells = targets.map((target, stringIndex) => (
+    <View key={stringIndex} style={{ width: `${100 / columnCount}%` }}>
+      <Cell target={target} stringIndex={stringIndex} />
+    </View>
+  ));
   return (
-    <View
-      role="group"
-      aria-label="Strings"
-      style={[styles.grid, isLeftHanded && styles.mirrored, style]}
-    >
-      {targets.map((target, stringIndex) => (
-        <View key={stringIndex} style={{ width: cellWidth }}>
-          <Cell target={target} stringIndex={stringIndex} />
+    <View role="group" aria-label="Strings" style={[styles.grid, style]}>
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <View
+          key={rowIndex}
+          style={[styles.row, isLeftHanded && styles.mirroredRow]}
+        >
+          {cells.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)}
         </View>
       ))}
     </View>
@@ -52,12 +54,7 @@ export function StringGrid({ Cell, style }: StringGridProps) {
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'stretch',
-    justifyContent: 'center',
-    rowGap: spacing.xs,
-  },
-  mirrored: { flexDirection: 'row-reverse' },
+  grid: { gap: spacing.xs },
+  row: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center' },
+  mirroredRow: { flexDirection: 'row-reverse' },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../controls/Text';
-import { formatList } from '../../../text/formatText';
+import { capitalizeFirst, formatList } from '../../../text/formatText';
 import { StringGrid } from './StringGrid';
 import { StringMeter } from './StringMeter';
 import { Strobe } from './Strobe';
@@ -19,7 +19,7 @@ export function StrumView({ isCompact }: { isCompact: boolean }) {
       <StringGrid Cell={StringMeter} style={styles.meters} />
       {inseparableNames.size > 0 && (
         <Text variant="caption" color="dim" align="center">
-          {`A strum can’t tell the ${formatList([...inseparableNames])} strings apart. Tap one to tune it in Single.`}
+          {`${capitalizeFirst(formatList([...inseparableNames]))} can only be read in Single.`}
         </Text>
       )}
     </>
