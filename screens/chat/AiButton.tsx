@@ -23,14 +23,15 @@ export function AiButton(props: AiButtonProps) {
     return <Button {...props} />;
   }
   const { title, cause, advice } = unavailability;
+  const singleLineLabel = props.label.replace('\n', ' ');
   return (
     <Touchable
-      aria-label={[props.label, title, cause].filter(Boolean).join(', ')}
+      aria-label={[singleLineLabel, title, cause].filter(Boolean).join(', ')}
       style={[styles.unavailable, { borderColor: palette.line }]}
       onPress={() => showToast('error', advice)}
     >
       <Text variant="button" color="dim" align="center">
-        {props.label}
+        {singleLineLabel}
       </Text>
       <Text variant="caption" color="caution" align="center">
         {title}
