@@ -1,4 +1,4 @@
-import { getChordKey, type Chord } from '../../theory/chords';
+import type { Chord } from '../../theory/chords';
 
 export interface NamedChord {
   kind: 'chord';
@@ -20,11 +20,11 @@ export type ChordReading =
   /** Strings are sounding, but no name is probable enough to show. */
   | { kind: 'unknown' };
 
-/** A key that is equal for sounds that have the same name. */
-export function getSoundKey(sound: NamedSound | ChordReading): string {
+/** A key that is equal for sounds that have the same name, whatever their bass. */
+export function getNameKey(sound: NamedSound | ChordReading): string {
   switch (sound.kind) {
     case 'chord':
-      return getChordKey(sound.chord);
+      return `${sound.chord.root}:${sound.chord.type}`;
     case 'note':
       return String(sound.midi);
     case 'unknown':

@@ -1,5 +1,5 @@
 import type { Peak } from '../tuner/peakFinder';
-import { getSoundKey, type ChordReading } from './chordReading';
+import { getNameKey, type ChordReading } from './chordReading';
 import { identifySound } from './identifySound';
 import { computeSemitoneSpectrum } from './semitoneSpectrum';
 import { SoundGate } from './soundGate';
@@ -30,7 +30,7 @@ export class ChordTracker {
   /** Returns null when the frame gives no reason to change the last reading. */
   addFrame(peaks: readonly Peak[]): ChordUpdate | null {
     const reading = this.identifyFrame(peaks);
-    const key = reading && getSoundKey(reading);
+    const key = reading && getNameKey(reading);
     this.agreeingFrameCount =
       key === this.lastKey ? this.agreeingFrameCount + 1 : 1;
     this.lastKey = key;

@@ -1,8 +1,4 @@
-import {
-  getSoundKey,
-  type ChordReading,
-  type NamedSound,
-} from './chordReading';
+import { getNameKey, type ChordReading, type NamedSound } from './chordReading';
 import { nameNoteSet } from './noteSetNames';
 import { findNoteSets } from './noteSetSearch';
 
@@ -12,21 +8,46 @@ interface Hypothesis {
 }
 
 // The prior cost of any one set of notes that has no name here, such as 7♯9.
-const UNNAMED_COST = 8;
-// The model cannot see every fault, such as a string that never sounded.
+const UNNAMED_COST = 6;
+// Leaves room for errors outside the model, such as a string that never sounded.
 const MAX_CONFIDENCE = 0.98;
-const MIN_CONFIDENCE = 0.3;
+// A major or minor chord whose third is muted by accident sounds the same as a power chord.
+const MAX_POWER_CHORD_CONFIDENCE = 0.75;
+const MIN_PROBABILITY = 0.35;
+// An open bass string often rings in sympathy, so a slash chord needs clear evidence.
+const MIN_INVERSION_SHARE = 0.9;
 
 /** Names the sound whose semitone levels are `levelsDb`. */
 export function identifySound(levelsDb: Float64Array): ChordReading {
   // Doubt about the bass must not count against the chord, so the name is chosen first.
   const sameName = selectLikeliestGroup(createHypotheses(levelsDb), getNameKey);
-  const confidence = MAX_CONFIDENCE * sumProbability(sameName);
-  if (confidence < MIN_CONFIDENCE) {
+  const probability = sumProbability(sameName);
+  if (probability < MIN_PROBABILITY) {
     return { kind: 'unknown' };
   }
-  const [{ sound }] = selectLikeliestGroup(sameName, getSoundKey);
-  return { ...sound, confidence };
+  const sound = selectBass(sameName);
+  return { ...sound, confidence: computeConfidence(sound, probability) };
+}
+
+function computeConfidence(sound: NamedSound, probability: number): number {
+  const isPowerChord = sound.kind === 'chord' && sound.chord.type === '5';
+  return (
+    probability * (isPowerChord ? MAX_POWER_CHORD_CONFIDENCE : MAX_CONFIDENCE)
+  );
+}
+
+function selectBass(sameName: Hypothesis[]): NamedSound {
+  const rootPosition = sameName.filter(
+    ({ sound }) =>
+      sound.kind === 'chord' && sound.chord.bass === sound.chord.root,
+  );
+  const inversionShare =
+    1 - sumProbability(rootPosition) / sumProbability(sameName);
+  const [{ sound }] =
+    inversionShare < MIN_INVERSION_SHARE
+      ? rootPosition
+      : selectLikeliestGroup(sameName, getBassKey);
+  return sound;
 }
 
 /** The posterior probability of each note set that has a name. */
@@ -41,10 +62,8 @@ function createHypotheses(levelsDb: Float64Array): Hypothesis[] {
   );
 }
 
-function getNameKey(sound: NamedSound): string {
-  return sound.kind === 'chord'
-    ? `${sound.chord.root}:${sound.chord.type}`
-    : getSoundKey(sound);
+function getBassKey(sound: NamedSound): string {
+  return String(sound.kind === 'chord' ? sound.chord.bass : sound.midi);
 }
 
 function sumProbability(hypotheses: Hypothesis[]): number {

@@ -15,9 +15,9 @@ interface ChordTemplate extends Chord {
 const TYPE_COSTS: Record<ChordType, number> = {
   major: 0,
   minor: 0,
-  '5': 1.5,
   '7': 1.5,
   m7: 1.5,
+  '5': 2,
   maj7: 2,
   sus4: 2,
   sus2: 2.2,
@@ -34,7 +34,7 @@ const TYPE_COSTS: Record<ChordType, number> = {
 const TYPES_WITH_OPTIONAL_FIFTH: ChordType[] = ['7', 'maj7', 'm7', '6', '9'];
 const PERFECT_FIFTH = 7;
 const OMITTED_FIFTH_COST = 2;
-const INVERSION_COST = 4;
+const INVERSION_COST = 3;
 // Strumming one string too many puts the fifth under most open and barre triads.
 const FIFTH_IN_BASS_COST = 1.5;
 

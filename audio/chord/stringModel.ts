@@ -24,11 +24,11 @@ export interface NoteFit {
 /** A string rings clearly, is barely brushed, or is so dull that little but its fundamental sounds. */
 export const TIMBRES = [
   { levelDb: -2, slopeDbPerOctave: -4, cost: 1 },
-  { levelDb: -14, slopeDbPerOctave: -4, cost: 3 },
-  { levelDb: -4, slopeDbPerOctave: -24, cost: 4 },
+  { levelDb: -16, slopeDbPerOctave: -4, cost: 3 },
+  { levelDb: 0, slopeDbPerOctave: -40, cost: 2 },
 ] as const;
 
-const PARTIAL_COUNT = 10;
+const PARTIAL_COUNT = 12;
 // The scale of the logistic distribution of a partial's level: a deviation of 9 dB.
 const PARTIAL_SCALE_DB = 5;
 // Pluck position and body notches can remove any one partial, so its penalty is bounded.
@@ -39,9 +39,9 @@ const ROLL_OFF_DB_PER_SEMITONE = 1;
 const ENVELOPE_UPWARD_DB_PER_SEMITONE = 1;
 const ENVELOPE_DOWNWARD_DB_PER_SEMITONE = 1.5;
 // Sympathetic strings and resonances, which partly follow the envelope.
-const BACKGROUND_DB = -35;
+const BACKGROUND_DB = -32;
 const BACKGROUND_ENVELOPE_WEIGHT = 0.5;
-const BACKGROUND_SCALE_DB = 6;
+const BACKGROUND_SCALE_DB = 5;
 
 const HARMONICS = Array.from({ length: PARTIAL_COUNT }, (_, index) => {
   const octaves = Math.log2(index + 1);

@@ -2,8 +2,8 @@ import { SEMITONE_COUNT } from './semitoneSpectrum';
 
 // Beating strings swell and fade, so a frame is compared with the maximum of several before it.
 const COMPARED_FRAME_COUNT = 3;
-const MIN_ONSET_FLUX = 0.25;
-const FORGETTING_RATE = 0.3;
+const MIN_ONSET_FLUX = 0.2;
+const FORGETTING_RATE = 0.5;
 const MIN_LEVEL_DB = -100;
 
 /**
@@ -27,12 +27,13 @@ export class StrumAverager {
       : Math.max(this.maxTotalAmplitude, total);
 
     // Steady strumming replaces older frames; a decaying tail, which loses its
-    // high strings first, barely does.
+    // high strings first, counts for little.
     const relativePower = (total / this.maxTotalAmplitude) ** 2;
     const retention = isOnset ? 0 : 1 - FORGETTING_RATE * relativePower;
     const { sums } = this;
     for (let midi = 0; midi < SEMITONE_COUNT; midi++) {
-      sums[midi] = retention * sums[midi] + Math.sqrt(spectrum[midi]);
+      sums[midi] =
+        retention * sums[midi] + Math.sqrt(relativePower * spectrum[midi]);
     }
     return { isOnset };
   }
