@@ -13,6 +13,7 @@ import { ServicesContext } from '../../contexts/services';
 import { useMicrophone } from '../../contexts/useMicrophone';
 import { usePlayback } from '../../contexts/usePlayback';
 import { flushPromises } from '../support/flushPromises';
+import { flushUpdates } from '../support/renderApp';
 import {
   createFakePermissions,
   createTestServices,
@@ -65,7 +66,7 @@ async function renderScreenHook<Result>(useHook: () => Result, overrides = {}) {
     </ServicesContext>
   );
   const { result } = renderHook(useHook, { wrapper });
-  await act(flushPromises);
+  await flushUpdates();
   return { ...services, result };
 }
 

@@ -302,6 +302,7 @@ describe('presets', () => {
     await pressButton(/Presets/);
     await pressButton('Delete Waltz');
     await pressButton('Delete');
+    await flushUpdates();
 
     expect(screen.getByText('No presets yet')).toBeOnTheScreen();
   });

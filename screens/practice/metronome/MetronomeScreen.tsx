@@ -19,11 +19,11 @@ import {
 } from '../../../services/audio/Metronome';
 import { formatBeatUnit, formatProgress } from '../../../text/metronome';
 import { spacing } from '../../../theme';
-import { TempoControl } from '../TempoControl';
 import { BeatLights } from './BeatLights';
 import { RampRow } from './RampRow';
 import { RhythmPickers } from './RhythmPickers';
 import { TapButton } from './TapButton';
+import { TempoControl } from './TempoControl';
 
 const HELP =
   'Tap a beat to accent it, and again to mute it. Tap the number to type a tempo. A ramp changes the tempo on bar lines, and setting a tempo yourself turns it off. The click keeps going on other tabs and with the screen locked.';

@@ -10,6 +10,13 @@ import {
 } from '../../../model/ramp';
 import { BPM_SPEC } from '../../../model/tempo';
 
+const FIELDS = [
+  { key: 'startBpm', label: 'Start at', spec: BPM_SPEC },
+  { key: 'endBpm', label: 'End at', spec: BPM_SPEC },
+  { key: 'stepBpm', label: 'Change by', spec: RAMP_STEP_SPEC },
+  { key: 'barsPerStep', label: 'Every', spec: RAMP_BARS_SPEC },
+] as const;
+
 interface RampDialogProps {
   initialRamp: Ramp;
   onSubmit(ramp: Ramp): void;
@@ -25,30 +32,14 @@ export function RampDialog({ initialRamp, ...dialogProps }: RampDialogProps) {
       submitLabel="Set ramp"
       {...dialogProps}
     >
-      <NumberField
-        label="Start at"
-        spec={BPM_SPEC}
-        selectTextOnFocus
-        {...draft.bindField('startBpm')}
-      />
-      <NumberField
-        label="End at"
-        spec={BPM_SPEC}
-        selectTextOnFocus
-        {...draft.bindField('endBpm')}
-      />
-      <NumberField
-        label="Change by"
-        spec={RAMP_STEP_SPEC}
-        selectTextOnFocus
-        {...draft.bindField('stepBpm')}
-      />
-      <NumberField
-        label="Every"
-        spec={RAMP_BARS_SPEC}
-        selectTextOnFocus
-        {...draft.bindField('barsPerStep')}
-      />
+      {FIELDS.map(({ key, ...field }) => (
+        <NumberField
+          key={key}
+          selectTextOnFocus
+          {...field}
+          {...draft.bindField(key)}
+        />
+      ))}
     </FormDialog>
   );
 }

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clampBpm } from '../../audio/rhythm/tempo';
-import { Row } from '../../controls/Row';
-import { Slider } from '../../controls/Slider';
-import { Text } from '../../controls/Text';
-import { Touchable } from '../../controls/Touchable';
-import { BPM_SPEC } from '../../model/tempo';
+import { clampBpm } from '../../../audio/rhythm/tempo';
+import { Row } from '../../../controls/Row';
+import { Slider } from '../../../controls/Slider';
+import { Text } from '../../../controls/Text';
+import { Touchable } from '../../../controls/Touchable';
+import { BPM_SPEC } from '../../../model/tempo';
 import { TempoDialog } from './TempoDialog';
 import { TempoStepper } from './TempoStepper';
 

@@ -1,7 +1,7 @@
-import { useDraft } from '../../contexts/useDraft';
-import { FormDialog } from '../../controls/FormDialog';
-import { NumberField } from '../../controls/NumberField';
-import { BPM_SPEC, tempoInputSchema } from '../../model/tempo';
+import { useDraft } from '../../../contexts/useDraft';
+import { FormDialog } from '../../../controls/FormDialog';
+import { NumberField } from '../../../controls/NumberField';
+import { BPM_SPEC, tempoInputSchema } from '../../../model/tempo';
 
 interface TempoDialogProps {
   initialBpm: number;

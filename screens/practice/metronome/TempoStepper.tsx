@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePalette } from '../../contexts/theme';
-import { Icon } from '../../controls/Icon';
-import { Touchable } from '../../controls/Touchable';
-import { sizes } from '../../theme';
+import { usePalette } from '../../../contexts/theme';
+import { Icon } from '../../../controls/Icon';
+import { Touchable } from '../../../controls/Touchable';
+import { sizes } from '../../../theme';
 
 const REPEAT_INTERVAL_MS = 90;
 
