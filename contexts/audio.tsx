@@ -5,14 +5,13 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import { DEFAULT_METRONOME_SETTINGS } from '../model/metronomeSettings';
 import { Metronome, type MetronomeState } from '../services/audio/Metronome';
 import {
   createMicrophone,
   type Microphone,
 } from '../services/audio/microphone';
 import { useServices } from './services';
-import { useSettingsQuery } from './settings';
+import { useSettings } from './settings';
 import { useMetronomePersistence } from './useMetronomePersistence';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -22,15 +21,10 @@ const MetronomeContext = createContext<Metronome | null>(null);
 /** Holds the audio objects that all screens share. */
 export function AudioProvider({ children }: { children: ReactNode }) {
   const { audioSource, audioOutput } = useServices();
-  // When a restore remounts this, the query is current before SettingsContext is.
-  const { data: settings } = useSettingsQuery();
+  const settings = useSettings();
   const [microphone] = useState(() => createMicrophone(audioSource));
   const [metronome] = useState(
-    () =>
-      new Metronome(
-        audioOutput,
-        settings?.metronome ?? DEFAULT_METRONOME_SETTINGS,
-      ),
+    () => new Metronome(audioOutput, settings.metronome),
   );
   useMetronomePersistence(metronome);
   useEffect(() => () => metronome.stop(), [metronome]);

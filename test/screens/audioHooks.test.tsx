@@ -10,10 +10,11 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { AudioProvider } from '../../contexts/audio';
 import { createQueryClient } from '../../contexts/queryClient';
 import { ServicesContext } from '../../contexts/services';
+import { SettingsContext } from '../../contexts/settings';
 import { useMicrophone } from '../../contexts/useMicrophone';
 import { usePlayback } from '../../contexts/usePlayback';
+import { settingsSchema } from '../../model/settings';
 import { flushPromises } from '../support/flushPromises';
-import { flushUpdates } from '../support/renderApp';
 import {
   createFakePermissions,
   createTestServices,
@@ -51,22 +52,25 @@ function setAppState(state: AppStateStatus) {
 async function renderScreenHook<Result>(useHook: () => Result, overrides = {}) {
   const services = await createTestServices(overrides);
   const queryClient = createQueryClient();
+  const settings = settingsSchema.parse({});
   const wrapper = ({ children }: { children: ReactNode }) => (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <AudioProvider>
-          <NavigationContainer ref={navigation}>
-            <Stack.Navigator>
-              <Stack.Screen name="Tune">{() => children}</Stack.Screen>
-              <Stack.Screen name="More">{() => null}</Stack.Screen>
-            </Stack.Navigator>
-          </NavigationContainer>
-        </AudioProvider>
+        <SettingsContext value={settings}>
+          <AudioProvider>
+            <NavigationContainer ref={navigation}>
+              <Stack.Navigator>
+                <Stack.Screen name="Tune">{() => children}</Stack.Screen>
+                <Stack.Screen name="More">{() => null}</Stack.Screen>
+              </Stack.Navigator>
+            </NavigationContainer>
+          </AudioProvider>
+        </SettingsContext>
       </QueryClientProvider>
     </ServicesContext>
   );
   const { result } = renderHook(useHook, { wrapper });
-  await flushUpdates();
+  await act(flushPromises);
   return { ...services, result };
 }
 
