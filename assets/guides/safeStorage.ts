@@ -27,7 +27,7 @@ export const safeStorage: Guide = {
     steps: [
       {
         title: 'Choose the spot',
-        text: `Pick an inside wall, out of the sun and away from radiators, vents and heated floors. Look for a steady ${formatTemperature(18)} to ${formatTemperature(25)}, and ${minHumidity} to ${maxHumidity} humidity. Log it for a week to be sure.`,
+        text: `Pick an inside wall, out of the sun and away from radiators, vents and heated floors. Look for a steady ${formatTemperature(20)} to ${formatTemperature(25)}, and ${minHumidity} to ${maxHumidity} humidity. Log it for a week to be sure.`,
         figure: 'storageRoom',
         links: ['room'],
       },
@@ -37,12 +37,12 @@ export const safeStorage: Guide = {
       },
       {
         title: 'Decide on the tension',
-        text: 'For a few weeks, leave it at pitch. For months, tune every string down about a tone. Don’t leave a neck that has a truss rod without strings: the rod goes on pulling it backwards.',
+        text: 'For a few weeks, leave it at pitch. For months, tune down a semitone if you like, but no more. Never leave a neck that has a truss rod with slack strings: the rod goes on pulling it backwards.',
         links: ['tuner'],
       },
       {
         title: 'Take out the battery',
-        text: 'Unplug the lead, which switches active electronics off. For more than a month, remove the battery before it can leak.',
+        text: 'If it has a preamp or active pickups, unplug the lead to switch them off. For more than a month, remove the battery before it can leak.',
       },
       {
         title: 'Case it and latch it',
@@ -56,7 +56,7 @@ export const safeStorage: Guide = {
       },
       {
         title: 'Pack it for a journey',
-        text: 'Pad above and below the headstock with cotton until nothing shifts. In a car, it rides inside with you, not in the boot. For an aircraft hold or a courier, use a flight case and slacken the strings.',
+        text: 'Pad above and below the headstock with cotton until nothing shifts. In a car, it rides inside with you, not in the boot. For an aircraft hold or a courier, use a flight case. Makers differ on slackening the strings for a flight, so check with yours, and retune when you arrive.',
       },
       {
         title: 'Let it warm up',

@@ -51,7 +51,7 @@ export const seasonalSetup: Guide = {
       },
       {
         title: 'Compare and record',
-        text: 'Save the three numbers before you touch anything, so that you can go back. The ranges are only a starting point: the best target is your own baseline from a time when it played well.',
+        text: 'Save the three numbers before you touch anything, so that you can go back. The usual ranges below are only a starting point: the best target is your own baseline from a time when it played well.',
         figure: 'setupRanges',
         links: ['baseline'],
       },

@@ -41,8 +41,8 @@ test('only the classical setup omits the truss rod adjustment', () => {
 });
 
 test.each([
-  ['safe-storage', METRIC, '18 °C to 25 °C'],
-  ['safe-storage', IMPERIAL, '64 °F to 77 °F'],
+  ['safe-storage', METRIC, '20 °C to 25 °C'],
+  ['safe-storage', IMPERIAL, '68 °F to 77 °F'],
   ['string-changes', METRIC, '9 cm past the post'],
   ['string-changes', IMPERIAL, '3.5 in past the post'],
 ])('%s with units %j contains %j', (guideId, units, expected) => {
