@@ -18,6 +18,7 @@ function computePlaceKey(place: string): string {
       .toLowerCase()
       .toUpperCase()
       .normalize('NFC')
+      // Turkish capitalizes i as İ, which the locale-independent mapping does not.
       .replace(/İ/g, 'I')
   );
 }

@@ -45,7 +45,7 @@ export default function RoomScreen({ navigation, route }: ScreenProps<'Room'>) {
             <EmptyState
               icon="home-thermometer-outline"
               title="Add your first reading"
-              message="Put a hygrometer where your instruments live and log what it shows. You’ll see a dry spell before the wood does."
+              message="Put a hygrometer where your instruments live and log what it shows."
             >
               <Button
                 icon="book-open-variant"

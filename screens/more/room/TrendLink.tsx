@@ -30,7 +30,7 @@ export function TrendLink({ place }: { place: string }) {
               {describeClimateTrend(trend)}
             </Text>
             <Row style={styles.caption}>
-              <Text variant="caption" color="accent">
+              <Text variant="caption" color="accent" align="center">
                 {FLAG_APPEARANCES[trend.flag].guideLabel}
               </Text>
               <Icon name="chevron-right" color="accent" size={18} />

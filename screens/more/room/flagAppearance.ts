@@ -18,7 +18,7 @@ export const FLAG_APPEARANCES: Record<ClimateFlag, FlagAppearance> = {
   stable: {
     color: 'good',
     icon: 'check-circle-outline',
-    guideLabel: 'How to keep it that way',
+    guideLabel: 'How to keep it stable',
   },
   humid: {
     color: 'humid',
