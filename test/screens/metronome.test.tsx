@@ -55,6 +55,7 @@ describe('tempo', () => {
     fireEvent(screen.getByLabelText('Slower'), 'longPress');
 
     expect(await screen.findByText('20')).toBeOnTheScreen();
+    fireEvent(screen.getByLabelText('Slower'), 'pressOut');
   });
 
   test('a slider value is stored for the next launch', async () => {
@@ -174,6 +175,7 @@ describe('playback', () => {
     const { navigation } = screen.UNSAFE_getByType(PracticeScreen).props;
 
     act(() => navigation.navigate('Metronome', { bpm: 76 }));
+    await flushUpdates();
     await screen.findByLabelText('Stop');
 
     expect(getTempoFigure()).toHaveTextContent('76');

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { METERS } from '../../../audio/rhythm/meter';
 import { listSubdivisions } from '../../../audio/rhythm/subdivision';
 import { Columns } from '../../../controls/Columns';
@@ -15,7 +16,7 @@ interface RhythmPickersProps {
   onChange(settings: MetronomeSettings): void;
 }
 
-export function RhythmPickers({ settings, onChange }: RhythmPickersProps) {
+function RhythmPickerRow({ settings, onChange }: RhythmPickersProps) {
   const subdivisionOptions = listSubdivisions(settings.meter).map(value => ({
     value,
     label: formatSubdivision(value, settings.meter),
@@ -39,3 +40,6 @@ export function RhythmPickers({ settings, onChange }: RhythmPickersProps) {
     </Columns>
   );
 }
+
+/** Memoized, so that an open picker does not receive new items on every beat. */
+export const RhythmPickers = memo(RhythmPickerRow);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../../../contexts/theme';
 import { Icon } from '../../../controls/Icon';
@@ -17,13 +17,14 @@ interface TempoStepperProps {
 export function TempoStepper({ icon, label, onStep }: TempoStepperProps) {
   const palette = usePalette();
   const [isHeld, setIsHeld] = useState(false);
+  const repeatStep = useEffectEvent(onStep);
 
   useEffect(() => {
     if (isHeld) {
-      const timer = setInterval(onStep, REPEAT_INTERVAL_MS);
+      const timer = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
       return () => clearInterval(timer);
     }
-  }, [isHeld, onStep]);
+  }, [isHeld]);
 
   return (
     <Touchable
