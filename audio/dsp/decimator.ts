@@ -5,6 +5,8 @@ export const PASSBAND_RATIO = 0.4;
 
 const SECTION_COUNT = 4;
 const DC_CUTOFF_HZ = 10;
+// Stops the delays from decaying into slow subnormal numbers during digital silence.
+const DENORMAL_GUARD = 1e-20;
 
 /** Low-pass filters a stream, keeps every `factor`th sample and removes DC. */
 export class Decimator {
@@ -53,7 +55,7 @@ export class Decimator {
     ] = delays;
     let dcLevel = this.dcLevel;
     // Without this, a DC offset would enter as a step and look like an attack.
-    const offset = (this.firstSample ??= input[0]);
+    const offset = (this.firstSample ??= input[0]) + DENORMAL_GUARD;
 
     let inputIndex = 0;
     for (let index = 0, count = output.length; index < count; index++) {

@@ -5,6 +5,7 @@ import type { Peak, PeakFinder } from './peakFinder';
 export interface Background {
   power: Float64Array;
   binHz: number;
+  peaks: readonly Peak[];
   humPeaks: readonly Peak[];
 }
 
@@ -14,11 +15,12 @@ export function measureBackground(
   finder: PeakFinder,
   frame: Float64Array,
 ): Background {
-  const humPeaks = finder
-    .findPeaks(frame)
-    .filter(peak => isMainsHarmonic(peak.frequencyHz, WIDE_HUM_TOLERANCE_HZ));
+  const peaks = finder.findPeaks(frame);
+  const humPeaks = peaks.filter(peak =>
+    isMainsHarmonic(peak.frequencyHz, WIDE_HUM_TOLERANCE_HZ),
+  );
   const { power, binHz } = finder.spectrum;
-  return { power: power.slice(), binHz, humPeaks };
+  return { power: power.slice(), binHz, peaks, humPeaks };
 }
 
 /** With no `background` to compare with, every peak on a mains harmonic counts as hum. */

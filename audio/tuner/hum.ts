@@ -1,4 +1,4 @@
-import type { Peak } from './peakFinder';
+import { findPowerNear, type Peak } from './peakFinder';
 
 const MAINS_FREQUENCIES_HZ = [50, 60];
 const MAX_HUM_HARMONIC = 10;
@@ -21,18 +21,6 @@ export function isMainsHarmonic(
   });
 }
 
-/** The power of the hum within `radiusHz` of `frequencyHz`. */
-export function findHumPower(
-  humPeaks: readonly Peak[],
-  frequencyHz: number,
-  radiusHz: number,
-): number {
-  return (
-    humPeaks.find(hum => Math.abs(hum.frequencyHz - frequencyHz) < radiusHz)
-      ?.power ?? 0
-  );
-}
-
 export function removeHum(
   peaks: readonly Peak[],
   humPeaks: readonly Peak[],
@@ -41,7 +29,7 @@ export function removeHum(
     ({ frequencyHz, power }) =>
       power >
         MAX_HUM_POWER_RISE *
-          findHumPower(humPeaks, frequencyHz, WIDE_HUM_TOLERANCE_HZ) ||
+          findPowerNear(humPeaks, frequencyHz, WIDE_HUM_TOLERANCE_HZ) ||
       !isMainsHarmonic(frequencyHz),
   );
 }

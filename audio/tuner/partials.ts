@@ -22,8 +22,6 @@ const DOMINANT_HZ = 500;
 const DOMINANCE_WIDTH_OCTAVES = 1;
 
 const LOUDNESS_EXPONENT = 0.3;
-// Partials measured better than this count as equally precise.
-const VARIANCE_FLOOR = 2;
 
 /** The relative power of a partial of an ideal plucked string. */
 export function computeIdealPower(harmonic: number): number {
@@ -49,23 +47,26 @@ export function computePeakVariance(
   return resolutionCents * resolutionCents * Math.min(1, disturbance);
 }
 
-function computeWeight({ frequencyHz, variance, power }: PartialPitch): number {
+function computeProminence({ frequencyHz, power }: PartialPitch): number {
   const distance =
     Math.log2(frequencyHz / DOMINANT_HZ) / DOMINANCE_WIDTH_OCTAVES;
-  const prominence =
-    power ** LOUDNESS_EXPONENT * Math.exp((-distance * distance) / 2);
-  return prominence / (VARIANCE_FLOOR + variance);
+  return power ** LOUDNESS_EXPONENT * Math.exp((-distance * distance) / 2);
 }
 
-/** The pitch of a string, whose partials disagree by a few cents, as their weighted mean. */
+/**
+ * The pitch of a string, whose partials disagree by a few cents, as their weighted
+ * mean. Partials measured better than `varianceFloor` count as equally precise.
+ */
 export function combinePartials(
   partials: readonly PartialPitch[],
+  varianceFloor: number,
 ): PitchEstimate {
   let weightSum = 0;
   let centsSum = 0;
   let varianceSum = 0;
   for (const partial of partials) {
-    const weight = computeWeight(partial);
+    const weight =
+      computeProminence(partial) / (varianceFloor + partial.variance);
     weightSum += weight;
     centsSum += weight * partial.cents;
     varianceSum += weight * weight * partial.variance;

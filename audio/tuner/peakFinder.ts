@@ -1,5 +1,6 @@
 import { PeakPicker } from '../dsp/peakPicker';
 import { Spectrum } from '../dsp/spectrum';
+import { computeMean } from '../statistics';
 
 export interface Peak {
   frequencyHz: number;
@@ -22,7 +23,9 @@ const NOISE_QUANTILE = 0.25;
 const QUANTILE_TO_MEAN = -1 / Math.log(1 - NOISE_QUANTILE);
 const DYNAMIC_RANGE = 1e7;
 
-const SIDELOBE_MARGIN = 4;
+const HANN_NOISE_BANDWIDTH = 1.5;
+// Decay and pitch drift raise the sidelobes of a real partial.
+const SIDELOBE_MARGIN = 16;
 const SIDELOBE_NEIGHBOR_COUNT = 8;
 
 export function isClearOfNoise(peak: Peak): boolean {
@@ -31,6 +34,17 @@ export function isClearOfNoise(peak: Peak): boolean {
 
 export function findMaxPower(peaks: readonly Peak[]): number {
   return peaks.reduce((max, peak) => (peak.power > max ? peak.power : max), 0);
+}
+
+/** The power of the strongest peak within `radiusHz` of `frequencyHz`, or 0. */
+export function findPowerNear(
+  peaks: readonly Peak[],
+  frequencyHz: number,
+  radiusHz: number,
+): number {
+  return findMaxPower(
+    peaks.filter(peak => Math.abs(peak.frequencyHz - frequencyHz) < radiusHz),
+  );
 }
 
 export function sumPower(peaks: readonly Peak[]): number {
@@ -83,6 +97,13 @@ export class PeakFinder {
   getResolutionHz(): number {
     const { binHz, fftSize, frameLength } = this.spectrum;
     return (binHz * fftSize) / frameLength;
+  }
+
+  /** The power of the whole last frame, on the scale of a peak's. */
+  computeTotalPower(): number {
+    const { power, binHz } = this.spectrum;
+    const bandwidthHz = HANN_NOISE_BANDWIDTH * this.getResolutionHz();
+    return (computeMean(power) * power.length * binHz) / bandwidthHz;
   }
 
   private estimateNoise(): void {

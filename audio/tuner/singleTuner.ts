@@ -1,6 +1,6 @@
 import { shiftByCents } from '../../theory/pitch';
 import type { SingleReading } from './readings';
-import type { FrequencyRange } from './single/noteFinder';
+import type { FrequencyRange } from './single/harmonicSeries';
 import { NoteTracker } from './single/noteTracker';
 import { TunerInput } from './tunerInput';
 

@@ -33,9 +33,9 @@ export const STRING_PRIORS = [
 ];
 
 /** A prior that leaves the stretch to the measurements. */
-export const UNKNOWN_STRING = createPrior(0, 0.5);
+export const UNKNOWN_STRING = createPrior(0, 5);
 
-const BRIDGE_SCATTER_CENTS = 3.5;
+const BRIDGE_SCATTER_CENTS = 3;
 const MIN_SCATTER_CENTS = 0.4;
 
 /**

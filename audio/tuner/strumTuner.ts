@@ -1,12 +1,15 @@
-import type { StrumReading } from './readings';
+import type { StrumReading, StrumStatus } from './readings';
 import { MIN_STRUM_STRING_COUNT } from './separability';
 import { PluckFollower } from './strum/pluckFollower';
 import { StrumAnalyzer, type StrumResult } from './strum/strumAnalyzer';
 import { TunerInput, type Attack } from './tunerInput';
 
+// The attack is noisy, and sharp while the strings swing widely.
+const SKIPPED_ATTACK_SECONDS = 0.16;
 // Each analysis takes up to three more hops, which must end by 0.7 s and 1.5 s.
 const FIRST_ANALYSIS_SECONDS = 0.56;
-const FINAL_ANALYSIS_SECONDS = 1.35;
+const FINAL_ANALYSIS_SECONDS = 1.36;
+const LATE_FRAME_SECONDS = 1;
 
 function countHeard(cents: StrumReading['cents']): number {
   return cents.filter(value => value !== null).length;
@@ -23,6 +26,8 @@ export class StrumTuner {
   private readonly follower: PluckFollower;
   private readonly strumTask = this.readStrums();
   private reading: StrumReading;
+  /** What the meters return to when a pluck ends. */
+  private heldCents: StrumReading['cents'];
 
   /** With the `previousCents` of a complete strum, the tuner resumes as if it had just heard it. */
   constructor(
@@ -40,6 +45,7 @@ export class StrumTuner {
           cents: targetsHz.map(() => null),
           activeString: null,
         };
+    this.heldCents = this.reading.cents;
   }
 
   /** Returns the same object until the reading changes. */
@@ -56,16 +62,23 @@ export class StrumTuner {
   private followPluck(): void {
     const pluck = this.follower.update();
     if (pluck) {
-      const { cents, ...activeString } = pluck;
+      const { index, isSettled } = pluck;
+      const cents = [...this.heldCents];
+      cents[index] = pluck.cents;
+      if (pluck.hasSettled) {
+        this.heldCents = cents;
+      }
       this.reading = {
         status: 'final',
-        cents: this.reading.cents.map((held, index) =>
-          index === pluck.index ? cents : held,
-        ),
-        activeString,
+        cents,
+        activeString: { index, isSettled },
       };
     } else if (this.reading.activeString) {
-      this.reading = { ...this.reading, activeString: null };
+      this.reading = {
+        status: 'final',
+        cents: this.heldCents,
+        activeString: null,
+      };
     }
   }
 
@@ -83,37 +96,53 @@ export class StrumTuner {
   }
 
   private *readStrum(attack: Attack): Generator<void> {
-    const firstEndSeconds = yield* this.waitForAge(
-      attack,
-      FIRST_ANALYSIS_SECONDS,
-    );
+    const { startSeconds } = attack;
+    const frameStartSeconds = startSeconds + SKIPPED_ATTACK_SECONDS;
+    yield* this.waitUntil(startSeconds + FIRST_ANALYSIS_SECONDS, attack);
     if (attack.endSeconds !== null || this.follower.isLonePluck(attack)) {
       return;
     }
-    const first = yield* this.analyzer.analyze(attack, firstEndSeconds);
-    const accepted = first && this.canReplaceReading(first) ? first : null;
-    if (accepted && isCompleteStrum(accepted.cents)) {
-      this.reading = {
-        status: 'measuring',
-        cents: accepted.cents,
-        activeString: null,
-      };
+    const first = yield* this.analyzeSince(frameStartSeconds, attack);
+    const isAccepted = first !== null && this.canReplaceReading(first);
+    const preview = isAccepted && isCompleteStrum(first.cents) ? first : null;
+    if (preview) {
+      this.showResult(preview, 'measuring');
     }
 
-    const finalEndSeconds = yield* this.waitForAge(
-      attack,
-      FINAL_ANALYSIS_SECONDS,
-    );
+    yield* this.waitUntil(startSeconds + FINAL_ANALYSIS_SECONDS, attack);
     const result =
-      (yield* this.analyzer.analyze(attack, finalEndSeconds)) ?? accepted;
-    if (result && (accepted || this.canReplaceReading(result))) {
-      const { cents } = result;
-      this.reading = {
-        status: isCompleteStrum(cents) ? 'final' : 'incomplete',
-        cents,
-        activeString: null,
-      };
+      (yield* this.analyzeSince(frameStartSeconds, attack)) ?? preview;
+    if (result && (isAccepted || this.canReplaceReading(result))) {
+      this.showResult(result, 'final');
+      yield* this.readLateStrings(result, attack);
     }
+  }
+
+  // A break in the waveform may be the last strings of a slow strum coming in.
+  private *readLateStrings(
+    { cents, breakSeconds }: StrumResult,
+    attack: Attack,
+  ): Generator<void> {
+    if (breakSeconds === null) {
+      return;
+    }
+    yield* this.waitUntil(breakSeconds + LATE_FRAME_SECONDS, attack);
+    const late =
+      attack.endSeconds === null
+        ? yield* this.analyzeSince(breakSeconds, attack)
+        : null;
+    if (late && countHeard(late.cents) > countHeard(cents)) {
+      this.showResult(late, 'final');
+    }
+  }
+
+  private showResult(
+    { cents }: StrumResult,
+    statusIfComplete: StrumStatus,
+  ): void {
+    const status = isCompleteStrum(cents) ? statusIfComplete : 'incomplete';
+    this.heldCents = cents;
+    this.reading = { status, cents, activeString: null };
   }
 
   // A knock over strings that are dying away must not replace their reading with a poorer one.
@@ -125,18 +154,24 @@ export class StrumTuner {
     );
   }
 
-  /** Waits until `attack` is `ageSeconds` old or is cut short. Returns when its undisturbed sound ends. */
-  private *waitForAge(
-    attack: Attack,
-    ageSeconds: number,
-  ): Generator<void, number> {
-    const { input } = this;
+  /** Returns early if the sound of `attack` is cut short. */
+  private *waitUntil(timeSeconds: number, attack: Attack): Generator<void> {
     while (
-      input.getTimeSeconds() < attack.startSeconds + ageSeconds &&
+      this.input.getTimeSeconds() < timeSeconds &&
       attack.endSeconds === null
     ) {
       yield;
     }
-    return attack.endSeconds ?? input.getTimeSeconds();
+  }
+
+  private analyzeSince(
+    startSeconds: number,
+    { endSeconds, background }: Attack,
+  ) {
+    return this.analyzer.analyze(
+      startSeconds,
+      endSeconds ?? this.input.getTimeSeconds(),
+      background,
+    );
   }
 }

@@ -1,9 +1,11 @@
+import { selectRisenPeaks, type Background } from '../background';
+import { isMainsHarmonic, WIDE_HUM_TOLERANCE_HZ } from '../hum';
 import { isClearOfNoise, sumPower, type Peak } from '../peakFinder';
 import {
   collectSeries,
   findFundamentalHz,
   type FrequencyRange,
-} from './noteFinder';
+} from './harmonicSeries';
 
 export interface IdentifiedNote {
   frequencyHz: number;
@@ -12,8 +14,10 @@ export interface IdentifiedNote {
   purity: number;
 }
 
-/** The note that best explains `peaks`, if it stands clear of the noise. */
-export function identifyNote(
+const MIN_PLUCK_POWER_SHARE = 0.1;
+const MIN_SUSTAINED_PURITY = 0.7;
+
+function identifyNote(
   peaks: readonly Peak[],
   range: FrequencyRange,
 ): IdentifiedNote | null {
@@ -26,4 +30,40 @@ export function identifyNote(
   return series.some(isClearOfNoise)
     ? { frequencyHz, power, purity: power / sumPower(peaks) }
     : null;
+}
+
+/** The note that an attack added to `background`. */
+export function identifyPluckedNote(
+  peaks: readonly Peak[],
+  range: FrequencyRange,
+  background: Background,
+): IdentifiedNote | null {
+  const note = identifyNote(selectRisenPeaks(peaks, background), range);
+  return note && note.power > MIN_PLUCK_POWER_SHARE * sumPower(peaks)
+    ? note
+    : null;
+}
+
+/** A note without an attack that dominates `peaks` and is neither hum nor the one at `followedHz`. */
+export function identifySustainedNote(
+  peaks: readonly Peak[],
+  range: FrequencyRange,
+  followedHz: number | undefined,
+): IdentifiedNote | null {
+  const followedPower = followedHz
+    ? sumPower(collectSeries(peaks, followedHz))
+    : 0;
+  const hasTone = peaks.some(
+    peak =>
+      isClearOfNoise(peak) &&
+      !isMainsHarmonic(peak.frequencyHz, WIDE_HUM_TOLERANCE_HZ),
+  );
+  if (
+    !hasTone ||
+    followedPower > (1 - MIN_SUSTAINED_PURITY) * sumPower(peaks)
+  ) {
+    return null;
+  }
+  const note = identifyNote(peaks, range);
+  return note && note.purity > MIN_SUSTAINED_PURITY ? note : null;
 }

@@ -1,22 +1,27 @@
 import { computeCents, shiftByCents } from '../../../theory/pitch';
-import {
-  removeBackgroundHum,
-  selectRisenPeaks,
-  type Background,
-} from '../background';
-import { isMainsHarmonic, WIDE_HUM_TOLERANCE_HZ } from '../hum';
+import { removeBackgroundHum, type Background } from '../background';
 import { combinePartials } from '../partials';
-import { isClearOfNoise, sumPower, type Peak } from '../peakFinder';
+import { sumPower, type Peak } from '../peakFinder';
 import type { SingleReading } from '../readings';
 import type { TunerInput } from '../tunerInput';
 import {
   collectSeries,
   type FrequencyRange,
   type HarmonicPeak,
-} from './noteFinder';
-import { identifyNote, type IdentifiedNote } from './noteIdentifier';
+} from './harmonicSeries';
+import {
+  identifyPluckedNote,
+  identifySustainedNote,
+  type IdentifiedNote,
+} from './noteIdentifier';
 import { PartialMeter, REFERENCE_HZ } from './partialMeter';
 import { PitchSmoother } from './pitchSmoother';
+
+/** Selects the peaks of `background` that go on sounding under a note. */
+type InterferenceSelector = (
+  background: Background,
+  noteHz: number,
+) => readonly Peak[];
 
 interface Note extends IdentifiedNote {
   startSeconds: number;
@@ -27,13 +32,15 @@ interface Note extends IdentifiedNote {
 const MIN_FRAME_SECONDS = 0.12;
 // After this the note is only followed, so its octave cannot flip as partials die.
 const IDENTIFICATION_SECONDS = 0.45;
-const MIN_PLUCK_POWER_SHARE = 0.1;
 // Bowed and slurred notes have no attack, so the tracker also looks for them at intervals.
 const PROBE_INTERVAL_SECONDS = 0.3;
-const MIN_PROBE_PURITY = 0.7;
+// Anything weaker than this, against the last note, is a string ringing in sympathy.
 const MIN_PROBE_POWER_RATIO = 0.03;
 const SAME_NOTE_CENTS = 50;
-const SUSPECT_JUMP_CENTS = 0.5;
+// A high floor keeps the weights, and so the reading, steady while partials decay.
+const VARIANCE_FLOOR = 2;
+// A larger step between frames is checked for a break in the waveform.
+const MAX_STEADY_STEP_CENTS = 0.5;
 // A note ends when noise makes it this imprecise, in cents² and relative to its best.
 const MAX_VARIANCE = 2;
 const MAX_VARIANCE_GROWTH = 30;
@@ -44,6 +51,7 @@ export class NoteTracker {
   note: Note | null = null;
   private readonly input: TunerInput;
   private readonly range: FrequencyRange;
+  private readonly selectInterference: InterferenceSelector;
   private readonly meter: PartialMeter;
   private readonly smoother = new PitchSmoother();
   private pluckCount = 0;
@@ -51,9 +59,14 @@ export class NoteTracker {
   private breakSeconds = 0;
   private nextProbeSeconds = PROBE_INTERVAL_SECONDS;
 
-  constructor(input: TunerInput, range: FrequencyRange) {
+  constructor(
+    input: TunerInput,
+    range: FrequencyRange,
+    selectInterference: InterferenceSelector = ({ humPeaks }) => humPeaks,
+  ) {
     this.input = input;
     this.range = range;
+    this.selectInterference = selectInterference;
     this.meter = new PartialMeter(input);
   }
 
@@ -92,7 +105,13 @@ export class NoteTracker {
       this.probeForNote(peaks);
     }
     if (this.note) {
-      this.measureNote(this.note, peaks, attack.background?.humPeaks ?? []);
+      this.measureNote(
+        this.note,
+        peaks,
+        attack.background
+          ? this.selectInterference(attack.background, this.note.frequencyHz)
+          : [],
+      );
     }
   }
 
@@ -108,14 +127,13 @@ export class NoteTracker {
     }
   }
 
-  // Only what grew at the attack counts, which leaves out hum and strings that still ring.
   private identifyPluck(
     peaks: readonly Peak[],
     background: Background,
     startSeconds: number,
   ): void {
-    const found = identifyNote(selectRisenPeaks(peaks, background), this.range);
-    if (!found || found.power < MIN_PLUCK_POWER_SHARE * sumPower(peaks)) {
+    const found = identifyPluckedNote(peaks, this.range, background);
+    if (!found) {
       return;
     }
     const { note } = this;
@@ -131,23 +149,12 @@ export class NoteTracker {
   }
 
   private probeForNote(peaks: readonly Peak[]): void {
-    const followedPower = this.note
-      ? sumPower(collectSeries(peaks, this.note.frequencyHz))
-      : 0;
-    const hasTone = peaks.some(
-      peak =>
-        isClearOfNoise(peak) &&
-        !isMainsHarmonic(peak.frequencyHz, WIDE_HUM_TOLERANCE_HZ),
+    const found = identifySustainedNote(
+      peaks,
+      this.range,
+      this.note?.frequencyHz,
     );
-    if (!hasTone || followedPower > (1 - MIN_PROBE_PURITY) * sumPower(peaks)) {
-      return;
-    }
-    const found = identifyNote(peaks, this.range);
-    if (
-      found &&
-      found.purity > MIN_PROBE_PURITY &&
-      found.power > MIN_PROBE_POWER_RATIO * this.lastNotePower
-    ) {
+    if (found && found.power > MIN_PROBE_POWER_RATIO * this.lastNotePower) {
       this.startNote(
         found,
         this.input.getTimeSeconds() - PROBE_INTERVAL_SECONDS,
@@ -165,16 +172,17 @@ export class NoteTracker {
   private measureNote(
     note: Note,
     peaks: readonly Peak[],
-    humPeaks: readonly Peak[],
+    interferingPeaks: readonly Peak[],
   ): void {
     const { meter, smoother } = this;
     note.series = collectSeries(peaks, note.frequencyHz);
-    const partials = meter.measurePartials(note.series, humPeaks);
-    const pitch = partials.length > 0 ? combinePartials(partials) : null;
+    const partials = meter.measurePartials(note.series, interferingPeaks);
+    const pitch =
+      partials.length > 0 ? combinePartials(partials, VARIANCE_FLOOR) : null;
     const isSteady =
       pitch &&
       Math.abs(pitch.cents - computeCents(note.frequencyHz, REFERENCE_HZ)) <
-        SUSPECT_JUMP_CENTS;
+        MAX_STEADY_STEP_CENTS;
     const isAudible =
       pitch &&
       pitch.variance <

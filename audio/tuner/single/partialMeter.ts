@@ -1,13 +1,12 @@
 import { computeCents, shiftByCents } from '../../../theory/pitch';
 import { DiscontinuityDetector } from '../discontinuityDetector';
-import { findHumPower } from '../hum';
 import {
   computeIdealPower,
   computePeakVariance,
   PITCH_PARTIAL_COUNT,
   type PartialPitch,
 } from '../partials';
-import { PeakFinder, type Peak } from '../peakFinder';
+import { findPowerNear, PeakFinder, type Peak } from '../peakFinder';
 import {
   computeScatterVariance,
   predictCents,
@@ -15,7 +14,7 @@ import {
   updateString,
 } from '../stiffString';
 import { SHORT_FRAME_LENGTH, type TunerInput } from '../tunerInput';
-import type { HarmonicPeak } from './noteFinder';
+import type { HarmonicPeak } from './harmonicSeries';
 
 /** Pitches are measured in cents from this frequency. */
 export const REFERENCE_HZ = 440;
@@ -25,7 +24,7 @@ const MAIN_LOBE_RADIUS = 2;
 // A peak farther than this from the best-measured partial is a resonance, not the string.
 const MAX_PARTIAL_SPREAD_CENTS = 12;
 // Above this, a short frame no longer tells a partial from the sum tones beside it.
-const MAX_FITTED_HARMONIC = 8;
+const MAX_FITTED_HARMONIC = 6;
 
 /** Measures the partials in the latest short frame. */
 export class PartialMeter {
@@ -78,15 +77,15 @@ export class PartialMeter {
   measurePartials(
     series: readonly HarmonicPeak[],
 
-    humPeaks: readonly Peak[],
+    interferingPeaks: readonly Peak[],
   ): PartialPitch[] {
     const resolutionHz = this.finder.getResolutionHz();
     const partials = series
       .filter(peak => peak.harmonic <= PITCH_PARTIAL_COUNT)
       .map(peak => {
         const frequencyHz = this.refineFrequency(peak.frequencyHz);
-        const humPower = findHumPower(
-          humPeaks,
+        const interferencePower = findPowerNear(
+          interferingPeaks,
           frequencyHz,
           MAIN_LOBE_RADIUS * resolutionHz,
         );
@@ -95,7 +94,7 @@ export class PartialMeter {
           // The measured power would let a room's resonances move the reading.
           power: computeIdealPower(peak.harmonic),
           cents: computeCents(frequencyHz, peak.harmonic * REFERENCE_HZ),
-          variance: computePeakVariance(peak, resolutionHz, humPower),
+          variance: computePeakVariance(peak, resolutionHz, interferencePower),
         };
       })
       .sort((a, b) => a.variance - b.variance);

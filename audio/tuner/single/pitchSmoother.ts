@@ -1,16 +1,20 @@
 import { clamp, computeMean } from '../../statistics';
 import type { PitchEstimate } from '../partials';
 
-const FAST_FRAME_COUNT = 5;
-const SLOW_FRAME_COUNT = 12;
-const SLOPE = 2;
-const TOL = 0.2;
+const LONG_FRAME_COUNT = 12;
+const SHORT_FRAME_COUNT = 5;
+// How far the long mean may trail the short one, and the result the latest frame.
+const MAX_DRIFT_CENTS = 0.2;
 const MAX_LAG_CENTS = 0.5;
-const SETTLED_FRAME_COUNT = 5;
+// Under vibrato or beats the latest frame is the worse guide, so movement allows more lag.
+const LAG_PER_MOVEMENT = 2;
 const SETTLED_RANGE_CENTS = 2;
-const NOISE_DEVIATIONS = 1;
 
-/** A slow average for steadiness, kept within reach of a fast one so that it follows a peg. */
+function clampAround(value: number, center: number, radius: number): number {
+  return clamp(value, center - radius, center + radius);
+}
+
+/** A long mean for steadiness, kept within reach of the latest frames so that it follows a peg. */
 export class PitchSmoother {
   private recentCents: number[] = [];
 
@@ -19,27 +23,29 @@ export class PitchSmoother {
     isSettled: boolean;
   } {
     const { recentCents } = this;
-    if (recentCents.push(cents) > SLOW_FRAME_COUNT) {
+    const movementCents = Math.abs(
+      cents - (recentCents[recentCents.length - 1] ?? cents),
+    );
+    if (recentCents.push(cents) > LONG_FRAME_COUNT) {
       recentCents.shift();
     }
-    const noiseCents = NOISE_DEVIATIONS * Math.sqrt(variance);
-    const fastCents = computeMean(recentCents.slice(-FAST_FRAME_COUNT));
-    const lagCents =
-      MAX_LAG_CENTS +
-      noiseCents +
-      SLOPE * Math.abs(cents - (recentCents[recentCents.length - 2] ?? cents));
-    const mid = clamp(
+    const latestCents = recentCents.slice(-SHORT_FRAME_COUNT);
+    const noiseCents = Math.sqrt(variance);
+    const meanCents = clampAround(
       computeMean(recentCents),
-      fastCents - TOL - noiseCents,
-      fastCents + TOL + noiseCents,
+      computeMean(latestCents),
+      MAX_DRIFT_CENTS + noiseCents,
     );
-    const latest = recentCents.slice(-SETTLED_FRAME_COUNT);
+    const rangeCents = Math.max(...latestCents) - Math.min(...latestCents);
     return {
-      cents: clamp(mid, cents - lagCents, cents + lagCents),
+      cents: clampAround(
+        meanCents,
+        cents,
+        MAX_LAG_CENTS + LAG_PER_MOVEMENT * movementCents,
+      ),
       isSettled:
-        latest.length === SETTLED_FRAME_COUNT &&
-        Math.max(...latest) - Math.min(...latest) <
-          SETTLED_RANGE_CENTS + noiseCents,
+        latestCents.length === SHORT_FRAME_COUNT &&
+        rangeCents < SETTLED_RANGE_CENTS + noiseCents,
     };
   }
 

@@ -15,10 +15,11 @@ import {
 } from './stringFit';
 import type { ExpectedPartial, StrumSpectrum } from './strumSpectrum';
 
-// Two sinusoids this many resolution steps apart, in total, make one peak.
-const MERGE_WIDTH = 2.5;
+// Sinusoids within one main lobe, of this many resolution steps, make one peak.
+const MERGE_WIDTH = 4;
 // How far a partial's level follows that of its two neighbors, from 0 to 1.
 const ENVELOPE_CORRELATION = 0.6;
+const MISSED_PARTIAL_GAIN = 0.1;
 // Sum tones of lower partials ("phantom partials") have as little as a quarter of the stretch.
 const PHANTOM_STRETCH_RATIO = 0.25;
 // Phantoms and the string's second plane of vibration put weaker peaks beside a partial.
@@ -26,9 +27,10 @@ const SIDE_PEAK_PROBABILITY = 0.4;
 const SIDE_PEAK_POWER_RATIO = 0.15;
 const SIDE_PEAK_SPREAD = 1.3;
 const SIDE_PEAK_DEVIATIONS = 3;
-// Strings are mostly out of tune by similar amounts.
+// A string that is not fitted yet usually lies in a span this wide.
 const UNKNOWN_STRING_SPAN_CENTS = 40;
-const UNKI = 4;
+const UNKNOWN_STRING_PARTIAL_COUNT = 8;
+const MAX_LEVEL_DENSITY = 1 / 4;
 
 /** The density, per neper, of a partial's level: log-logistic, about 8 dB wide. */
 function computeLevelDensity(power: number, typicalPower: number): number {
@@ -64,7 +66,7 @@ export class OtherStrings {
         this.addFittedString(state, partials, typicalPowers);
       } else if (state === 'unknown') {
         partials
-          .slice(0, UNKK)
+          .slice(0, UNKNOWN_STRING_PARTIAL_COUNT)
           .forEach(partial => this.addUnknownPartial(partial));
       }
     });
@@ -108,25 +110,24 @@ export class OtherStrings {
     partials: readonly ExpectedPartial[],
     typicalPowers: Float64Array,
   ): void {
-    const gains = observations.map(
-      ({ peak, peakIndex }) => peak.power / typicalPowers[peakIndex],
-    );
-    let next = 0;
-    for (const partial of partials) {
-      const gainBelow = gains[Math.max(0, next - 1)];
-      const peakIndex =
-        observations[next]?.partial === partial
-          ? observations[next++].peakIndex
-          : null;
-      const gainAbove = gains[Math.min(gains.length - 1, next)];
+    const gains = partials.map(() => MISSED_PARTIAL_GAIN);
+    const peakIndices = partials.map((): number | null => null);
+    for (const { partial, peak, peakIndex } of observations) {
+      gains[partial.harmonic - 1] = peak.power / typicalPowers[peakIndex];
+      peakIndices[partial.harmonic - 1] = peakIndex;
+    }
+    partials.forEach((partial, index) => {
+      const gainBelow = gains[Math.max(0, index - 1)];
+      const gainAbove = gains[Math.min(gains.length - 1, index + 1)];
       const power =
         partial.typicalPower *
         (gainBelow * gainAbove) ** (ENVELOPE_CORRELATION / 2);
+      const peakIndex = peakIndices[index];
       if (peakIndex !== null) {
         this.assignedPowers[peakIndex] += power;
       }
       this.addSidePeaks(string, partial, power, peakIndex);
-    }
+    });
   }
 
   private addSidePeaks(
@@ -190,8 +191,7 @@ export class OtherStrings {
     ) {
       const density = computeLevelDensity(peaks[index].power, typicalPower);
       this.strayDensities[index] += density / UNKNOWN_STRING_SPAN_CENTS;
-      this.nearbyPowers[index] += UNKI * density * typicalPower;
+      this.nearbyPowers[index] += (typicalPower * density) / MAX_LEVEL_DENSITY;
     }
   }
 }
-const UNKK = 8;

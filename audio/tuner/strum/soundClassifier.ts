@@ -10,28 +10,28 @@ import type { StrumSpectrum } from './strumSpectrum';
 
 // In resolution steps.
 const CLUSTER_RADIUS = 5;
+const MIN_ISOLATED_SHARE = 0.55;
+// A string this close to a semitone sharp may be held at the first fret.
+const MAX_OPEN_CENTS = 85;
 // The limits below are shares of the power of all peaks.
-const MIN_ISOLATED_SHARE = 0.6;
 const MIN_LONE_STRING_SHARE = 0.95;
 const MIN_EXPLAINED_SHARE = 0.6;
 const MIN_EXPLAINED_SHARE_OF_PARTIAL_STRUM = 0.96;
 
 /** A ringing string puts its power into isolated peaks; a gliding voice smears it over clusters. */
-export function isRinging({
-  peaks,
-  lines,
-  resolutionHz,
-}: StrumSpectrum): boolean {
+export function isRinging(
+  { peaks, lines, resolutionHz }: StrumSpectrum,
+  totalPower: number,
+): boolean {
   const radiusHz = CLUSTER_RADIUS * resolutionHz;
   const isIsolated = ({ frequencyHz, power }: Peak) => {
     const start = lines.findFirstAbove(frequencyHz - radiusHz);
     const end = lines.findFirstAbove(frequencyHz + radiusHz);
     return power === findMaxPower(peaks.slice(start, end));
   };
-  //LOG LOG('iso', sumPower(peaks.filter(isClearOfNoise).filter(isIsolated)) / sumPower(peaks));
   return (
     sumPower(peaks.filter(isClearOfNoise).filter(isIsolated)) >
-    MIN_ISOLATED_SHARE * sumPower(peaks)
+    MIN_ISOLATED_SHARE * totalPower
   );
 }
 
@@ -44,16 +44,17 @@ function isFrettedChord(
   const explainedPower = sumPower(
     spectrum.peaks.filter((_, index) => strings.isExplained(index)),
   );
-  const unheardCount = states.filter(state => !isFitted(state)).length;
+  const doubtfulCount = states.filter(
+    state => !isFitted(state) || state.string.offset > MAX_OPEN_CENTS,
+  ).length;
   const minShare =
-    unheardCount > 1
+    doubtfulCount > 1
       ? MIN_EXPLAINED_SHARE_OF_PARTIAL_STRUM
       : MIN_EXPLAINED_SHARE;
-  //LOG LOG('ex'+unheardCount, explainedPower / sumPower(spectrum.peaks));
   return explainedPower < minShare * sumPower(spectrum.peaks);
 }
 
-/** Per string, its fit if it was played open: none of a fretted chord, and no sympathizer of a lone string. */
+/** Per string, its fit if it was played open: none of a fretted chord, and none that only resonates with a lone string. */
 export function selectStrummedStrings(
   spectrum: StrumSpectrum,
   states: readonly StringState[],

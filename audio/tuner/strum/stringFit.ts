@@ -21,7 +21,7 @@ export interface StringFit {
   string: StiffString;
   /** The peaks taken as the string's partials, lowest first. */
   observations: readonly Observation[];
-  /** The log-likelihood ratio of `observations` against every partial being missed. */
+  /** The log-likelihood ratio of the spectrum with this string against without it. */
   score: number;
 }
 

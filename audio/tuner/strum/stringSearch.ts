@@ -17,6 +17,7 @@ const BEAM_WIDTH = 3;
 // A fit this far behind the best does not catch up.
 const BEAM_SCORE_RANGE = 12;
 const MAX_DEVIATIONS = 3.5;
+// The margin allows for the scatter of a string's partials.
 const MAX_SEARCH_CENTS = MAX_OFFSET_CENTS + 8;
 const MAX_LOWEST_HARMONIC = 3;
 // Stiffness only sharpens partials; this much the other way is measurement error.
@@ -108,7 +109,11 @@ function extendBeam(
   );
   for (const observation of observations) {
     const fit = extendBestFit(beam, observation);
-    if (fit && fit.string.stretch > MIN_STRETCH) {
+    if (
+      fit &&
+      fit.string.stretch > MIN_STRETCH &&
+      Math.abs(fit.string.offset) < MAX_SEARCH_CENTS
+    ) {
       fits.push(fit);
     }
   }
@@ -130,10 +135,16 @@ export function searchString(
   stringIndex: number,
   others: OtherStrings,
 ): StringFit | undefined {
+  const partials = spectrum.partialsByString[stringIndex];
+  // Every fit starts with all partials missed, and each observation cancels its own miss.
+  const missScore = partials.reduce(
+    (sum, partial) => sum + Math.log(partial.missProbability),
+    0,
+  );
   let beams: Beam[] = STRING_PRIORS.map(({ string, probability }) => [
-    { string, observations: [], score: Math.log(probability) },
+    { string, observations: [], score: missScore + Math.log(probability) },
   ]);
-  for (const partial of spectrum.partialsByString[stringIndex]) {
+  for (const partial of partials) {
     const observations = findCandidatePeaks(spectrum, beams, partial).map(
       index => others.observePeak(index, partial),
     );

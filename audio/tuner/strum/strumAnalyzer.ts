@@ -1,10 +1,15 @@
-import { removeBackgroundHum, selectRisenPeaks } from '../background';
+import {
+  removeBackgroundHum,
+  selectRisenPeaks,
+  type Background,
+} from '../background';
 import { DiscontinuityDetector } from '../discontinuityDetector';
 import { PeakFinder, sumPower } from '../peakFinder';
 import { findSeparableStrings } from '../separability';
-import type { Attack, TunerInput } from '../tunerInput';
+import type { TunerInput } from '../tunerInput';
 import { isRinging, selectStrummedStrings } from './soundClassifier';
-import { computeOffsetCents, fitStrings } from './strumFit';
+import { computeOffsetCents } from './stringOffset';
+import { fitStrings } from './strumFit';
 import { createStrumSpectrum } from './strumSpectrum';
 
 export interface StrumResult {
@@ -12,13 +17,19 @@ export interface StrumResult {
   cents: (number | null)[];
   /** False when the sound was already there before the attack. */
   isNewSound: boolean;
+  /** The time of a break in the waveform, of which only one side was read. */
+  breakSeconds: number | null;
 }
 
 const FFT_SIZE = 16384;
-// The attack is noisy, and sharp while the strings swing widely.
-const SKIPPED_ATTACK_SECONDS = 0.12;
-const FITS_PER_HOP = 10;
+
+const FITS_PER_HOP = 20;
 const MIN_RISEN_POWER_SHARE = 0.3;
+
+function selectLongerSide(frame: Float64Array, position: number): Float64Array {
+  const index = Math.round(position * frame.length);
+  return position < 0.5 ? frame.subarray(index) : frame.subarray(0, index);
+}
 
 /** Runs `task`, passing on only every `batchSize`th of its yields. */
 function* batchSteps<Result>(
@@ -57,31 +68,33 @@ export class StrumAnalyzer {
    * takes long. Returns null for a sound that is not ringing strings.
    */
   *analyze(
-    { startSeconds, background }: Attack,
+    startSeconds: number,
     endSeconds: number,
+    background: Background | null,
   ): Generator<void, StrumResult | null> {
-    const frame = this.input.getFrame(
-      startSeconds + SKIPPED_ATTACK_SECONDS,
-      endSeconds,
-      FFT_SIZE,
-    );
-    const peaks = removeBackgroundHum(
-      yield* this.findUnbrokenPeaks(frame),
-      background,
-    );
+    const { finder } = this;
+    const frame = this.input.getFrame(startSeconds, endSeconds, FFT_SIZE);
+    let framePeaks = finder.findPeaks(frame);
+    const breakPosition = this.discontinuityDetector.findBreak();
+    if (breakPosition !== null) {
+      yield;
+      framePeaks = finder.findPeaks(selectLongerSide(frame, breakPosition));
+    }
+    const peaks = removeBackgroundHum(framePeaks, background);
     if (peaks.length === 0) {
+      return null;
+    }
+    const spectrum = createStrumSpectrum(
+      peaks,
+      this.targetsHz,
+      finder.getResolutionHz(),
+    );
+    const humPower = sumPower(framePeaks) - sumPower(peaks);
+    if (!isRinging(spectrum, finder.computeTotalPower() - humPower)) {
       return null;
     }
     yield;
 
-    const spectrum = createStrumSpectrum(
-      peaks,
-      this.targetsHz,
-      this.finder.getResolutionHz(),
-    );
-    if (!isRinging(spectrum)) {
-      return null;
-    }
     const states = yield* batchSteps(
       fitStrings(spectrum, this.targetsHz),
       FITS_PER_HOP,
@@ -95,20 +108,10 @@ export class StrumAnalyzer {
         fit && separable[index] ? computeOffsetCents(fit) : null,
       ),
       isNewSound: risenPower > MIN_RISEN_POWER_SHARE * sumPower(peaks),
+      breakSeconds:
+        breakPosition === null
+          ? null
+          : startSeconds + breakPosition * (endSeconds - startSeconds),
     };
-  }
-
-  /** The peaks of `frame`, or of its longer part if the waveform has a break. */
-  private *findUnbrokenPeaks(frame: Float64Array) {
-    const peaks = this.finder.findPeaks(frame);
-    const position = this.discontinuityDetector.findBreak();
-    if (position === null) {
-      return peaks;
-    }
-    yield;
-    const index = Math.round(position * frame.length);
-    return this.finder.findPeaks(
-      position < 0.5 ? frame.subarray(index) : frame.subarray(0, index),
-    );
   }
 }

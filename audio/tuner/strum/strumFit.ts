@@ -1,71 +1,60 @@
-import { combinePartials, PITCH_PARTIAL_COUNT } from '../partials';
 import { OtherStrings } from './otherStrings';
-import {
-  computeScatterVariance,
-  predictCents,
-  predictVariance,
-} from '../stiffString';
-import type { StringFit, StringState } from './stringFit';
-import { isSounding } from './stringPresence';
+import { isFitted, type StringState } from './stringFit';
+import { isSounding, MIN_SOUNDING_SCORE } from './stringPresence';
 import { searchString } from './stringSearch';
 import type { StrumSpectrum } from './strumSpectrum';
 
-const ROUND_COUNT = 3;
+function fitAgainstOthers(
+  spectrum: StrumSpectrum,
+  states: readonly StringState[],
+  stringIndex: number,
+) {
+  const others = states.map((state, index) =>
+    index === stringIndex ? 'silent' : state,
+  );
+  return searchString(
+    spectrum,
+    stringIndex,
+    new OtherStrings(spectrum, others),
+  );
+}
 
-const OUTL = 0.2;
-const REV = 0;
-const KEEP = 1;
+function sumScores(states: readonly StringState[]): number {
+  return states.reduce(
+    (sum, state) => sum + (isFitted(state) ? state.score : MIN_SOUNDING_SCORE),
+    0,
+  );
+}
 
 /**
- * Fits each string in turn against the others, yielding after each so that the
- * caller can spread the work. Low strings go first: they have partials that no
- * other shares.
+ * Fits each string to what the others leave unexplained, yielding after each fit
+ * so that the caller can spread the work. Whichever string goes first can take
+ * another's peaks, so several orders are tried.
  */
 export function* fitStrings(
   spectrum: StrumSpectrum,
   targetsHz: readonly number[],
 ): Generator<void, StringState[]> {
-  const order = [...targetsHz.keys()].sort(
+  const ascending = [...targetsHz.keys()].sort(
     (a, b) => targetsHz[a] - targetsHz[b],
   );
-  const states = targetsHz.map((): StringState => 'unknown');
+  const descending = [...ascending].reverse();
+  const bassLast = [...ascending.slice(2), ...descending.slice(-2)];
+  const solutions: StringState[][] = [];
 
-  for (let round = 0; round < ROUND_COUNT; round++) {
-    for (const index of (REV >> round) & 1 ? [...order].reverse() : order) {
-      states[index] = 'silent';
-      const fit = searchString(
-        spectrum,
-        index,
-        new OtherStrings(spectrum, states),
-      );
-      // No string is ruled out in the first round, while a lower one may hold its peaks.
-      if (fit && (round < KEEP || isSounding(fit, spectrum, index))) {
-        states[index] = fit;
-      }
+  for (const order of [ascending, descending, bassLast]) {
+    const states = targetsHz.map((): StringState => 'unknown');
+    for (const index of order) {
+      states[index] = fitAgainstOthers(spectrum, states, index) ?? 'silent';
       yield;
     }
+    // Only with every string in place can one be judged silent.
+    for (const index of ascending) {
+      const fit = fitAgainstOthers(spectrum, states, index);
+      states[index] = fit && isSounding(fit, spectrum) ? fit : 'silent';
+      yield;
+    }
+    solutions.push(states);
   }
-  return states;
-}
-
-/** Each low partial counts by its own peak where that is clean, and by the fitted curve where it is merged. */
-export function computeOffsetCents({
-  string,
-  observations,
-}: StringFit): number {
-  const partials = observations
-    .filter(({ partial }) => partial.harmonic <= PITCH_PARTIAL_COUNT)
-    .map(({ partial: { harmonic }, peak, cents, variance }) => {
-      const curveCents = predictCents(string, harmonic);
-      const curveVariance =
-        predictVariance(string, harmonic) + computeScatterVariance(harmonic);
-      const gain = curveVariance / (curveVariance + variance);
-      return {
-        frequencyHz: peak.frequencyHz,
-        power: peak.power,
-        cents: curveCents + gain * (cents - curveCents),
-        variance: gain * variance + OUTL * (cents - curveCents) ** 2,
-      };
-    });
-  return combinePartials(partials).cents;
+  return solutions.sort((a, b) => sumScores(b) - sumScores(a))[0];
 }
