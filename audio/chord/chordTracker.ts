@@ -13,6 +13,8 @@ export interface ChordUpdate {
 
 const MIN_REPORTED_FRAME_COUNT = 2;
 const MIN_STABLE_FRAME_COUNT = 3;
+// A less confident name waits until it is stable, which a voice rarely is.
+const MIN_EARLY_CONFIDENCE = 0.8;
 
 /** Follows the peaks of successive frames and reports the names on which they agree. */
 export class ChordTracker {
@@ -38,9 +40,9 @@ export class ChordTracker {
       return null;
     }
     const isStable = this.agreeingFrameCount >= MIN_STABLE_FRAME_COUNT;
-    return isStable || reading.kind !== 'unknown'
-      ? { reading, isStable }
-      : null;
+    const isConfident =
+      reading.kind !== 'unknown' && reading.confidence >= MIN_EARLY_CONFIDENCE;
+    return isStable || isConfident ? { reading, isStable } : null;
   }
 
   private identifyFrame(framePeaks: readonly Peak[]): ChordReading | null {

@@ -11,7 +11,7 @@ interface ChordTemplate extends Chord {
   isFifthOmitted: boolean;
 }
 
-/** −ln of how often guitarists play each type, relative to a major chord. */
+/** Rough priors: −ln of how common each type is, relative to a major chord. */
 const TYPE_COSTS: Record<ChordType, number> = {
   major: 0,
   minor: 0,

@@ -120,6 +120,13 @@ test('pressing a recent chord shows it again', async () => {
   expectHeading('Am7');
 });
 
+test('passes the recent chords to the session chooser', async () => {
+  const { playChords } = await startListening();
+  await playChords(A_MINOR_7, D_MAJOR);
+  await pressButton('Add to a session');
+  expect(await screen.findByText('Am7 D')).toBeOnTheScreen();
+});
+
 test('clears the recent chords', async () => {
   const { playChords } = await startListening();
   await playChords(D_MAJOR);
