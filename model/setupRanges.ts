@@ -54,7 +54,7 @@ export function getTypicalRange(
   return kind && TYPICAL_RANGES[kind][metric];
 }
 
-export type RangeStatus = 'low' | 'typical' | 'high';
+type RangeStatus = 'low' | 'typical' | 'high';
 
 /** Both bounds are typical. */
 export function classifyLength(

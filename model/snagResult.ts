@@ -10,7 +10,7 @@ import { NECK_SIDES, type Snags } from './snagTest';
 // Wood shrinks along the whole neck, so fewer frets than this suggest a local fault.
 const MIN_WIDESPREAD_FRET_COUNT = 3;
 
-export type SnagExtent = 'none' | 'isolated' | 'widespread';
+type SnagExtent = 'none' | 'isolated' | 'widespread';
 
 export const SNAG_TITLES: Record<SnagExtent, string> = {
   none: 'No fret sprout',

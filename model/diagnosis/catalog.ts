@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import causes from '../../assets/causes.json';
+import { GUIDE_IDS } from '../../assets/guides/Guide';
 import symptoms from '../../assets/symptoms.json';
 import { INSTRUMENT_KINDS, type InstrumentKind } from '../setupRanges';
 
@@ -54,15 +55,7 @@ const causeSchema = z.strictObject({
   tool: z
     .enum(['BaselineEditor', 'Intonation', 'TuningHistory', 'SnagTest', 'Room'])
     .optional(),
-  guideId: z
-    .enum([
-      'string-changes',
-      'fretboard-conditioning',
-      'humidity',
-      'seasonal-setup',
-      'safe-storage',
-    ])
-    .optional(),
+  guideId: z.enum(GUIDE_IDS).optional(),
 });
 
 export type Cause = z.infer<typeof causeSchema>;

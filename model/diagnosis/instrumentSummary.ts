@@ -38,7 +38,7 @@ function formatMetric(
   const range = getTypicalRange(instrument, metric);
   const details = [
     `${formatLength(valueMm, lengthUnit)} on ${formatAbsoluteDate(measuredAt)}`,
-    source === 'photo' && 'estimated from a photo',
+    source === 'photo' && 'saved with a photo estimate',
     range &&
       `${RANGE_STATUS_PHRASES[classifyLength(valueMm, range)]} of ${formatLengthRange(range, lengthUnit)}`,
     describeChange(changeMm, lengthUnit),
