@@ -12,6 +12,11 @@ export function getMediaPath(fileName: string): FilePath {
   return `${MEDIA_DIRECTORY}/${fileName}`;
 }
 
+/** The file is removed at the next start-up. */
+export function getTempPath(fileName: string): FilePath {
+  return `${TEMP_DIRECTORY}/${fileName}`;
+}
+
 /** Returns a unique file name with the extension of `sourceName`. */
 export function createMediaFileName(sourceName: string): string {
   return (

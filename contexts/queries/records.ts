@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -84,12 +85,14 @@ export function usePagedQuery<Item>(
     database: Database,
     page: { limit: number; offset: number },
   ) => Promise<Item[]>,
+  { keepsPreviousData = false } = {},
 ) {
   const database = useDatabase();
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) =>
       loadPage(database, { limit: PAGE_SIZE, offset: pageParam }),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     initialPageParam: 0,
     getNextPageParam: (lastPage, pages) =>
       lastPage.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE,
