@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AudioProvider } from './contexts/audio';
 import { createQueryClient } from './contexts/queryClient';
+import { RemountProvider } from './contexts/remount';
 import { ServicesContext } from './contexts/services';
 import { ConfirmProvider } from './controls/ConfirmProvider';
 import { ErrorBoundary } from './controls/ErrorBoundary';
@@ -23,11 +24,13 @@ export function App({ services }: { services: Services }) {
           <ServicesContext value={services}>
             <QueryClientProvider client={queryClient}>
               <StartupGate>
-                <AudioProvider>
-                  <ConfirmProvider>
-                    <TabNavigator />
-                  </ConfirmProvider>
-                </AudioProvider>
+                <RemountProvider>
+                  <AudioProvider>
+                    <ConfirmProvider>
+                      <TabNavigator />
+                    </ConfirmProvider>
+                  </AudioProvider>
+                </RemountProvider>
                 <ToastHost />
               </StartupGate>
             </QueryClientProvider>

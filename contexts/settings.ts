@@ -10,11 +10,12 @@ const SETTINGS_KEY = ['settings'];
 
 export const SettingsContext = createContext<Settings | null>(null);
 
-export function useSettingsQuery() {
+export function useSettingsQuery(isEnabled: boolean) {
   const { keyValueStore } = useServices();
   return useQuery({
     queryKey: SETTINGS_KEY,
     queryFn: () => loadSettings(keyValueStore),
+    enabled: isEnabled,
   });
 }
 

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { UserFacingError } from '../model/UserFacingError';
+import { getUserMessage } from '../model/UserFacingError';
 
 const VISIBILITY_MS = { success: 2500, error: 6000 };
 
@@ -9,12 +9,8 @@ export function showToast(type: 'success' | 'error', message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Shows the message of a UserFacingError, and `fallbackMessage` for any other error. */
 export function showErrorToast(error: unknown, fallbackMessage: string): void {
-  showToast(
-    'error',
-    error instanceof UserFacingError ? error.message : fallbackMessage,
-  );
+  showToast('error', getUserMessage(error, fallbackMessage));
 }
 
 export function showWriteErrorToast(error: unknown): void {

@@ -10,6 +10,10 @@ const Stack = createNativeStackNavigator<RouteParams>();
 const SCREENS = (
   <>
     <Stack.Screen
+      name="Tune"
+      component={lazy(() => import('./tune/TuneScreen'))}
+    />
+    <Stack.Screen
       name="TuningHistory"
       component={lazy(() => import('./tune/history/TuningHistoryScreen'))}
     />
@@ -26,8 +30,20 @@ const SCREENS = (
       component={lazy(() => import('./practice/PracticeScreen'))}
     />
     <Stack.Screen
+      name="ChordId"
+      component={lazy(() => import('./practice/chordId/ChordIdScreen'))}
+    />
+    <Stack.Screen
       name="Fretboard"
       component={lazy(() => import('./practice/fretboard/FretboardScreen'))}
+    />
+    <Stack.Screen
+      name="LockInHistory"
+      component={lazy(() => import('./practice/lockIn/LockInHistoryScreen'))}
+    />
+    <Stack.Screen
+      name="LockIn"
+      component={lazy(() => import('./practice/lockIn/LockInScreen'))}
     />
     <Stack.Screen
       name="MetronomePresets"
@@ -64,8 +80,52 @@ const SCREENS = (
       component={lazy(() => import('./chat/ChatThreadsScreen'))}
     />
     <Stack.Screen
+      name="Bench"
+      component={lazy(() => import('./bench/BenchScreen'))}
+    />
+    <Stack.Screen
+      name="BaselineEditor"
+      component={lazy(() => import('./bench/baselines/BaselineEditorScreen'))}
+    />
+    <Stack.Screen
+      name="Baselines"
+      component={lazy(() => import('./bench/baselines/BaselinesScreen'))}
+    />
+    <Stack.Screen
+      name="PhotoEstimate"
+      component={lazy(() => import('./bench/photo/PhotoEstimateScreen'))}
+    />
+    <Stack.Screen
+      name="SnagTestEditor"
+      component={lazy(() => import('./bench/snags/SnagTestEditorScreen'))}
+    />
+    <Stack.Screen
+      name="SnagTest"
+      component={lazy(() => import('./bench/snags/SnagTestScreen'))}
+    />
+    <Stack.Screen
+      name="Causes"
+      component={lazy(() => import('./bench/symptoms/CausesScreen'))}
+    />
+    <Stack.Screen
+      name="Symptoms"
+      component={lazy(() => import('./bench/symptoms/SymptomsScreen'))}
+    />
+    <Stack.Screen
       name="More"
       component={lazy(() => import('./more/MoreScreen'))}
+    />
+    <Stack.Screen
+      name="Data"
+      component={lazy(() => import('./more/data/DataScreen'))}
+    />
+    <Stack.Screen
+      name="Guide"
+      component={lazy(() => import('./more/guides/GuideScreen'))}
+    />
+    <Stack.Screen
+      name="Guides"
+      component={lazy(() => import('./more/guides/GuidesScreen'))}
     />
     <Stack.Screen
       name="InstrumentEditor"
@@ -76,6 +136,26 @@ const SCREENS = (
     <Stack.Screen
       name="Instruments"
       component={lazy(() => import('./more/instruments/InstrumentsScreen'))}
+    />
+    <Stack.Screen
+      name="ClimateEditor"
+      component={lazy(() => import('./more/room/ClimateEditorScreen'))}
+    />
+    <Stack.Screen
+      name="Room"
+      component={lazy(() => import('./more/room/RoomScreen'))}
+    />
+    <Stack.Screen
+      name="AddChords"
+      component={lazy(() => import('./more/sessions/AddChordsScreen'))}
+    />
+    <Stack.Screen
+      name="Session"
+      component={lazy(() => import('./more/sessions/SessionScreen'))}
+    />
+    <Stack.Screen
+      name="Sessions"
+      component={lazy(() => import('./more/sessions/SessionsScreen'))}
     />
     <Stack.Screen
       name="Settings"

@@ -18,8 +18,10 @@ const Tabs = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 58;
 
 const TABS: { label: string; icon: IconName; rootRoute: RouteName }[] = [
+  { label: 'Tune', icon: 'tune-vertical', rootRoute: 'Tune' },
   { label: 'Practice', icon: 'metronome', rootRoute: 'Practice' },
   { label: 'Rig', icon: 'amplifier', rootRoute: 'Boards' },
+  { label: 'Bench', icon: 'ruler', rootRoute: 'Bench' },
   { label: 'More', icon: 'dots-horizontal', rootRoute: 'More' },
 ];
 

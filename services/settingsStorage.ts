@@ -1,15 +1,8 @@
 import { settingsSchema, type Settings } from '../model/settings';
+import { parseJson } from '../text/parseJson';
 import type { KeyValueStore } from './KeyValueStore';
 
 const SETTING_KEYS = Object.keys(settingsSchema.shape);
-
-function parseStoredValue(json: string | null): unknown {
-  try {
-    return json === null ? undefined : JSON.parse(json);
-  } catch {
-    return undefined;
-  }
-}
 
 /** Stores each setting as JSON under its own key. */
 export function saveSettings(
@@ -26,7 +19,7 @@ export function saveSettings(
 export async function loadSettings(store: KeyValueStore): Promise<Settings> {
   const storedJson = await store.getMany(SETTING_KEYS);
   const stored = Object.fromEntries(
-    SETTING_KEYS.map(key => [key, parseStoredValue(storedJson[key])]),
+    SETTING_KEYS.map(key => [key, parseJson(storedJson[key] ?? 'null')]),
   );
   const settings = settingsSchema.parse(stored);
   if (settings.installId !== stored.installId) {

@@ -1,0 +1,3 @@
+export const pendingSettingsMigration = [
+  `CREATE TABLE pendingSettings (json TEXT NOT NULL) STRICT`,
+];
