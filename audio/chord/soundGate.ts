@@ -5,6 +5,8 @@ import { sumPower, type Peak } from '../tuner/peakFinder';
 const MIN_TONAL_SIGNAL_TO_NOISE = 200;
 // Rumble lies below this, and even the lowest strings have partials above it.
 const MIN_TONAL_FREQUENCY_HZ = 70;
+// Below one step of a 16-bit converter, a peak can only be a rounding artifact.
+const MIN_TONAL_POWER = 1e-10;
 const MAX_HUM_SHARE = 0.8;
 // Lifting the fingers sounds the open strings about 20 dB below the chord.
 const MIN_RELATIVE_POWER = 0.02;
@@ -42,6 +44,7 @@ function hasStringSound(peaks: readonly Peak[]): boolean {
   const tonalPeaks = peaks.filter(
     ({ frequencyHz, power, noisePower }) =>
       frequencyHz > MIN_TONAL_FREQUENCY_HZ &&
+      power > MIN_TONAL_POWER &&
       power > MIN_TONAL_SIGNAL_TO_NOISE * noisePower,
   );
   const humPower = sumPower(selectMainsPeaks(tonalPeaks));
