@@ -18,7 +18,7 @@ export const PITCH_PARTIAL_COUNT = 4;
 
 const CENTS_PER_NEPER = 1200 / Math.LN2;
 // The ear takes pitch mostly from partials in this region, and hears loudness as power^0.3.
-const DOMINANT_HZ = 500;
+const DOMINANT_HZ = 450;
 const DOMINANCE_WIDTH_OCTAVES = 1;
 
 const LOUDNESS_EXPONENT = 0.3;

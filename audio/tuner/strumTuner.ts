@@ -65,7 +65,7 @@ export class StrumTuner {
       const { index, isSettled } = pluck;
       const cents = [...this.heldCents];
       cents[index] = pluck.cents;
-      if (pluck.hasSettled) {
+      if (isSettled) {
         this.heldCents = cents;
       }
       this.reading = {

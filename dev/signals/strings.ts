@@ -54,17 +54,18 @@ export function generateStrum(options: StrumOptions): Float32Array {
     sampleRateHz,
     durationSeconds,
     targetsHz,
-    offsetsCents = targetsHz.map(() => 0),
+    offsetsCents,
     stringDelaySeconds = 0.015,
     ...pluck
   } = { ...DEFAULTS, ...options };
   const track = generateSilence(durationSeconds, sampleRateHz);
   const firstIndex = stringDelaySeconds < 0 ? targetsHz.length - 1 : 0;
-  offsetsCents.forEach((offsetCents, index) => {
+  targetsHz.forEach((targetHz, index) => {
+    const offsetCents = offsetsCents ? offsetsCents[index] : 0;
     if (offsetCents !== null) {
       addPluck(track, sampleRateHz, {
         ...pluck,
-        frequencyHz: shiftByCents(targetsHz[index], offsetCents),
+        frequencyHz: shiftByCents(targetHz, offsetCents),
         startSeconds:
           pluck.startSeconds + (index - firstIndex) * stringDelaySeconds,
       });

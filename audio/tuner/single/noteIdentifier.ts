@@ -10,12 +10,19 @@ import {
 export interface IdentifiedNote {
   frequencyHz: number;
   power: number;
-  /** The note's share of the power of the peaks in which it was found. */
-  purity: number;
+  /** The power of the peaks that the note does not explain. */
+  residualPower: number;
 }
 
 const MIN_PLUCK_POWER_SHARE = 0.1;
 const MIN_SUSTAINED_PURITY = 0.7;
+
+export function computePurity({
+  power,
+  residualPower,
+}: IdentifiedNote): number {
+  return power / (power + residualPower);
+}
 
 function identifyNote(
   peaks: readonly Peak[],
@@ -28,7 +35,7 @@ function identifyNote(
   const series = collectSeries(peaks, frequencyHz);
   const power = sumPower(series);
   return series.some(isClearOfNoise)
-    ? { frequencyHz, power, purity: power / sumPower(peaks) }
+    ? { frequencyHz, power, residualPower: sumPower(peaks) - power }
     : null;
 }
 
@@ -65,5 +72,5 @@ export function identifySustainedNote(
     return null;
   }
   const note = identifyNote(peaks, range);
-  return note && note.purity > MIN_SUSTAINED_PURITY ? note : null;
+  return note && computePurity(note) > MIN_SUSTAINED_PURITY ? note : null;
 }

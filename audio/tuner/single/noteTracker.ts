@@ -1,7 +1,7 @@
 import { computeCents, shiftByCents } from '../../../theory/pitch';
 import { removeBackgroundHum, type Background } from '../background';
 import { combinePartials } from '../partials';
-import { sumPower, type Peak } from '../peakFinder';
+import type { Peak } from '../peakFinder';
 import type { SingleReading } from '../readings';
 import type { TunerInput } from '../tunerInput';
 import {
@@ -37,6 +37,7 @@ const PROBE_INTERVAL_SECONDS = 0.3;
 // Anything weaker than this, against the last note, is a string ringing in sympathy.
 const MIN_PROBE_POWER_RATIO = 0.03;
 const SAME_NOTE_CENTS = 50;
+const MIN_CORRECTION_POWER_RATIO = 0.6;
 // A high floor keeps the weights, and so the reading, steady while partials decay.
 const VARIANCE_FLOOR = 2;
 // A larger step between frames is checked for a break in the waveform.
@@ -137,14 +138,19 @@ export class NoteTracker {
       return;
     }
     const { note } = this;
-    if (
-      note?.startSeconds === startSeconds &&
-      Math.abs(computeCents(found.frequencyHz, note.frequencyHz)) <
-        SAME_NOTE_CENTS
-    ) {
-      note.purity = found.purity;
-    } else {
+    if (note?.startSeconds !== startSeconds) {
       this.startNote(found, startSeconds);
+      return;
+    }
+    // As the pluck decays, beats among older strings can pass for a new note, but only for a weak one.
+    const isOtherNote =
+      Math.abs(computeCents(found.frequencyHz, note.frequencyHz)) >
+      SAME_NOTE_CENTS;
+    if (isOtherNote && found.power > MIN_CORRECTION_POWER_RATIO * note.power) {
+      this.startNote(found, startSeconds);
+    } else {
+      note.power = Math.max(note.power, found.power);
+      note.residualPower = found.residualPower;
     }
   }
 

@@ -1,13 +1,13 @@
 import { clamp, computeMean } from '../../statistics';
 import type { PitchEstimate } from '../partials';
 
-const LONG_FRAME_COUNT = 12;
+const LONG_FRAME_COUNT = 10;
 const SHORT_FRAME_COUNT = 5;
 // How far the long mean may trail the short one, and the result the latest frame.
 const MAX_DRIFT_CENTS = 0.2;
 const MAX_LAG_CENTS = 0.5;
 // Under vibrato or beats the latest frame is the worse guide, so movement allows more lag.
-const LAG_PER_MOVEMENT = 2;
+const LAG_PER_MOVEMENT = 3;
 const SETTLED_RANGE_CENTS = 2;
 
 function clampAround(value: number, center: number, radius: number): number {

@@ -19,12 +19,14 @@ import type { ExpectedPartial, StrumSpectrum } from './strumSpectrum';
 const MERGE_WIDTH = 4;
 // How far a partial's level follows that of its two neighbors, from 0 to 1.
 const ENVELOPE_CORRELATION = 0.6;
+// The level of a missed partial, against its typical one.
 const MISSED_PARTIAL_GAIN = 0.1;
 // Sum tones of lower partials ("phantom partials") have as little as a quarter of the stretch.
 const PHANTOM_STRETCH_RATIO = 0.25;
 // Phantoms and the string's second plane of vibration put weaker peaks beside a partial.
 const SIDE_PEAK_PROBABILITY = 0.4;
 const SIDE_PEAK_POWER_RATIO = 0.15;
+// In resolution steps.
 const SIDE_PEAK_SPREAD = 1.3;
 const SIDE_PEAK_DEVIATIONS = 3;
 // A string that is not fitted yet usually lies in a span this wide.
@@ -149,29 +151,22 @@ export class OtherStrings {
         (SIDE_PEAK_SPREAD * resolutionHz * centsPerHz) ** 2,
     );
     const spreadHz = spreadCents / centsPerHz;
-    const end = lines.findFirstAbove(
-      centerHz + SIDE_PEAK_DEVIATIONS * spreadHz,
-    );
-    for (
-      let index = lines.findFirstAbove(
-        centerHz - SIDE_PEAK_DEVIATIONS * spreadHz,
-      );
-      index < end;
-      index++
-    ) {
+    const radiusHz = SIDE_PEAK_DEVIATIONS * spreadHz;
+    const start = lines.findFirstAbove(centerHz - radiusHz);
+    const end = lines.findFirstAbove(centerHz + radiusHz);
+    const centerDensity =
+      SIDE_PEAK_PROBABILITY / (Math.sqrt(2 * Math.PI) * spreadCents);
+    const sidePower = SIDE_PEAK_POWER_RATIO * power;
+    for (let index = start; index < end; index++) {
       if (index !== assignedIndex) {
-        const proximity = Math.exp(
-          -(((peaks[index].frequencyHz - centerHz) / spreadHz) ** 2) / 2,
-        );
+        const peak = peaks[index];
+        const deviations = (peak.frequencyHz - centerHz) / spreadHz;
+        const proximity = Math.exp((-deviations * deviations) / 2);
         this.nearbyPowers[index] += power * proximity;
         this.strayDensities[index] +=
-          (SIDE_PEAK_PROBABILITY *
-            proximity *
-            computeLevelDensity(
-              peaks[index].power,
-              SIDE_PEAK_POWER_RATIO * power,
-            )) /
-          (Math.sqrt(2 * Math.PI) * spreadCents);
+          centerDensity *
+          proximity *
+          computeLevelDensity(peak.power, sidePower);
       }
     }
   }
@@ -181,14 +176,11 @@ export class OtherStrings {
     typicalPower,
   }: ExpectedPartial): void {
     const { peaks, lines } = this.spectrum;
+    const start = lines.findFirstAbove(
+      shiftByCents(nominalHz, -MAX_OFFSET_CENTS),
+    );
     const end = lines.findFirstAbove(shiftByCents(nominalHz, MAX_OFFSET_CENTS));
-    for (
-      let index = lines.findFirstAbove(
-        shiftByCents(nominalHz, -MAX_OFFSET_CENTS),
-      );
-      index < end;
-      index++
-    ) {
+    for (let index = start; index < end; index++) {
       const density = computeLevelDensity(peaks[index].power, typicalPower);
       this.strayDensities[index] += density / UNKNOWN_STRING_SPAN_CENTS;
       this.nearbyPowers[index] += (typicalPower * density) / MAX_LEVEL_DENSITY;

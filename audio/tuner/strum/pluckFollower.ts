@@ -3,14 +3,13 @@ import { PITCH_PARTIAL_COUNT } from '../partials';
 import type { Peak } from '../peakFinder';
 import type { ActiveString } from '../readings';
 import { findSeparableStrings } from '../separability';
+import { computePurity } from '../single/noteIdentifier';
 import { NoteTracker } from '../single/noteTracker';
 import type { Attack, TunerInput } from '../tunerInput';
 import { MAX_OFFSET_CENTS } from '../stiffString';
 
-export interface FollowedPluck extends ActiveString {
+interface FollowedPluck extends ActiveString {
   cents: number;
-  /** False while the sound could still be a voice or a brush of the string. */
-  hasSettled: boolean;
 }
 
 interface LonePluck {
@@ -94,7 +93,7 @@ export class PluckFollower {
     if (!note || !reading?.isLive) {
       return null;
     }
-    if (note.purity < MIN_PURITY) {
+    if (computePurity(note) < MIN_PURITY) {
       this.pluck = null;
       this.tracker.endNote();
       return null;
@@ -122,7 +121,7 @@ export class PluckFollower {
       return null;
     }
     const cents = computeCents(frequencyHz, this.targetsHz[index]);
-    return { index, cents, isSettled, hasSettled: pluck.hasSettled };
+    return { index, cents, isSettled };
   }
 
   private findString(frequencyHz: number): number | null {

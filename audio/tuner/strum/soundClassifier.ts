@@ -11,12 +11,12 @@ import type { StrumSpectrum } from './strumSpectrum';
 // In resolution steps.
 const CLUSTER_RADIUS = 5;
 const MIN_ISOLATED_SHARE = 0.55;
-// A string this close to a semitone sharp may be held at the first fret.
+// A string this close to a semitone out may be a fretted note.
 const MAX_OPEN_CENTS = 85;
 // The limits below are shares of the power of all peaks.
 const MIN_LONE_STRING_SHARE = 0.95;
 const MIN_EXPLAINED_SHARE = 0.6;
-const MIN_EXPLAINED_SHARE_OF_PARTIAL_STRUM = 0.96;
+const MIN_EXPLAINED_SHARE_OF_PARTIAL_STRUM = 0.98;
 
 /** A ringing string puts its power into isolated peaks; a gliding voice smears it over clusters. */
 export function isRinging(
@@ -44,14 +44,21 @@ function isFrettedChord(
   const explainedPower = sumPower(
     spectrum.peaks.filter((_, index) => strings.isExplained(index)),
   );
-  const doubtfulCount = states.filter(
-    state => !isFitted(state) || state.string.offset > MAX_OPEN_CENTS,
+  const fits = states.filter(isFitted);
+  const unheardCount = states.length - fits.length;
+  const semitoneCount = fits.filter(
+    fit => Math.abs(fit.string.offset) > MAX_OPEN_CENTS,
   ).length;
+  const doubtfulCount = unheardCount + semitoneCount;
   const minShare =
     doubtfulCount > 1
       ? MIN_EXPLAINED_SHARE_OF_PARTIAL_STRUM
       : MIN_EXPLAINED_SHARE;
-  return explainedPower < minShare * sumPower(spectrum.peaks);
+  const isMostlyFretted =
+    unheardCount > 0 && semitoneCount > 0 && doubtfulCount > 2;
+  return (
+    isMostlyFretted || explainedPower < minShare * sumPower(spectrum.peaks)
+  );
 }
 
 /** Per string, its fit if it was played open: none of a fretted chord, and none that only resonates with a lone string. */
