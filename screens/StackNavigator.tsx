@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { createLazyComponent } from '../controls/createLazyComponent';
 import { ErrorBoundary } from '../controls/ErrorBoundary';
-import { LoadingView } from '../controls/LoadingView';
 import type { RouteName, RouteParams } from '../routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -11,173 +11,217 @@ const SCREENS = (
   <>
     <Stack.Screen
       name="Tune"
-      component={lazy(() => import('./tune/TuneScreen'))}
+      component={createLazyComponent(() => import('./tune/TuneScreen'))}
     />
     <Stack.Screen
       name="TuningHistory"
-      component={lazy(() => import('./tune/history/TuningHistoryScreen'))}
+      component={createLazyComponent(
+        () => import('./tune/history/TuningHistoryScreen'),
+      )}
     />
     <Stack.Screen
       name="IntonationChecks"
-      component={lazy(() => import('./tune/intonation/IntonationChecksScreen'))}
+      component={createLazyComponent(
+        () => import('./tune/intonation/IntonationChecksScreen'),
+      )}
     />
     <Stack.Screen
       name="Intonation"
-      component={lazy(() => import('./tune/intonation/IntonationScreen'))}
+      component={createLazyComponent(
+        () => import('./tune/intonation/IntonationScreen'),
+      )}
     />
     <Stack.Screen
       name="Practice"
-      component={lazy(() => import('./practice/PracticeScreen'))}
+      component={createLazyComponent(() => import('./practice/PracticeScreen'))}
     />
     <Stack.Screen
       name="ChordId"
-      component={lazy(() => import('./practice/chordId/ChordIdScreen'))}
+      component={createLazyComponent(
+        () => import('./practice/chordId/ChordIdScreen'),
+      )}
     />
     <Stack.Screen
       name="Fretboard"
-      component={lazy(() => import('./practice/fretboard/FretboardScreen'))}
+      component={createLazyComponent(
+        () => import('./practice/fretboard/FretboardScreen'),
+      )}
     />
     <Stack.Screen
       name="LockInHistory"
-      component={lazy(() => import('./practice/lockIn/LockInHistoryScreen'))}
+      component={createLazyComponent(
+        () => import('./practice/lockIn/LockInHistoryScreen'),
+      )}
     />
     <Stack.Screen
       name="LockIn"
-      component={lazy(() => import('./practice/lockIn/LockInScreen'))}
+      component={createLazyComponent(
+        () => import('./practice/lockIn/LockInScreen'),
+      )}
     />
     <Stack.Screen
       name="MetronomePresets"
-      component={lazy(
+      component={createLazyComponent(
         () => import('./practice/metronome/MetronomePresetsScreen'),
       )}
     />
     <Stack.Screen
       name="Metronome"
-      component={lazy(() => import('./practice/metronome/MetronomeScreen'))}
+      component={createLazyComponent(
+        () => import('./practice/metronome/MetronomeScreen'),
+      )}
     />
     <Stack.Screen
       name="BoardEditor"
-      component={lazy(() => import('./rig/BoardEditorScreen'))}
+      component={createLazyComponent(() => import('./rig/BoardEditorScreen'))}
     />
     <Stack.Screen
       name="Board"
-      component={lazy(() => import('./rig/BoardScreen'))}
+      component={createLazyComponent(() => import('./rig/BoardScreen'))}
     />
     <Stack.Screen
       name="Boards"
-      component={lazy(() => import('./rig/BoardsScreen'))}
+      component={createLazyComponent(() => import('./rig/BoardsScreen'))}
     />
     <Stack.Screen
       name="PedalEditor"
-      component={lazy(() => import('./rig/PedalEditorScreen'))}
+      component={createLazyComponent(() => import('./rig/PedalEditorScreen'))}
     />
     <Stack.Screen
       name="Chat"
-      component={lazy(() => import('./chat/ChatScreen'))}
+      component={createLazyComponent(() => import('./chat/ChatScreen'))}
     />
     <Stack.Screen
       name="ChatThreads"
-      component={lazy(() => import('./chat/ChatThreadsScreen'))}
+      component={createLazyComponent(() => import('./chat/ChatThreadsScreen'))}
     />
     <Stack.Screen
       name="Bench"
-      component={lazy(() => import('./bench/BenchScreen'))}
+      component={createLazyComponent(() => import('./bench/BenchScreen'))}
     />
     <Stack.Screen
       name="BaselineEditor"
-      component={lazy(() => import('./bench/baselines/BaselineEditorScreen'))}
+      component={createLazyComponent(
+        () => import('./bench/baselines/BaselineEditorScreen'),
+      )}
     />
     <Stack.Screen
       name="Baselines"
-      component={lazy(() => import('./bench/baselines/BaselinesScreen'))}
+      component={createLazyComponent(
+        () => import('./bench/baselines/BaselinesScreen'),
+      )}
     />
     <Stack.Screen
       name="PhotoEstimate"
-      component={lazy(() => import('./bench/photo/PhotoEstimateScreen'))}
+      component={createLazyComponent(
+        () => import('./bench/photo/PhotoEstimateScreen'),
+      )}
     />
     <Stack.Screen
       name="SnagTestEditor"
-      component={lazy(() => import('./bench/snags/SnagTestEditorScreen'))}
+      component={createLazyComponent(
+        () => import('./bench/snags/SnagTestEditorScreen'),
+      )}
     />
     <Stack.Screen
       name="SnagTest"
-      component={lazy(() => import('./bench/snags/SnagTestScreen'))}
+      component={createLazyComponent(
+        () => import('./bench/snags/SnagTestScreen'),
+      )}
     />
     <Stack.Screen
       name="Causes"
-      component={lazy(() => import('./bench/symptoms/CausesScreen'))}
+      component={createLazyComponent(
+        () => import('./bench/symptoms/CausesScreen'),
+      )}
     />
     <Stack.Screen
       name="Symptoms"
-      component={lazy(() => import('./bench/symptoms/SymptomsScreen'))}
+      component={createLazyComponent(
+        () => import('./bench/symptoms/SymptomsScreen'),
+      )}
     />
     <Stack.Screen
       name="More"
-      component={lazy(() => import('./more/MoreScreen'))}
+      component={createLazyComponent(() => import('./more/MoreScreen'))}
     />
     <Stack.Screen
       name="Data"
-      component={lazy(() => import('./more/data/DataScreen'))}
+      component={createLazyComponent(() => import('./more/data/DataScreen'))}
     />
     <Stack.Screen
       name="Guide"
-      component={lazy(() => import('./more/guides/GuideScreen'))}
+      component={createLazyComponent(() => import('./more/guides/GuideScreen'))}
     />
     <Stack.Screen
       name="Guides"
-      component={lazy(() => import('./more/guides/GuidesScreen'))}
+      component={createLazyComponent(
+        () => import('./more/guides/GuidesScreen'),
+      )}
     />
     <Stack.Screen
       name="InstrumentEditor"
-      component={lazy(
+      component={createLazyComponent(
         () => import('./more/instruments/InstrumentEditorScreen'),
       )}
     />
     <Stack.Screen
       name="Instruments"
-      component={lazy(() => import('./more/instruments/InstrumentsScreen'))}
+      component={createLazyComponent(
+        () => import('./more/instruments/InstrumentsScreen'),
+      )}
     />
     <Stack.Screen
       name="ClimateEditor"
-      component={lazy(() => import('./more/room/ClimateEditorScreen'))}
+      component={createLazyComponent(
+        () => import('./more/room/ClimateEditorScreen'),
+      )}
     />
     <Stack.Screen
       name="Room"
-      component={lazy(() => import('./more/room/RoomScreen'))}
+      component={createLazyComponent(() => import('./more/room/RoomScreen'))}
     />
     <Stack.Screen
       name="AddChords"
-      component={lazy(() => import('./more/sessions/AddChordsScreen'))}
+      component={createLazyComponent(
+        () => import('./more/sessions/AddChordsScreen'),
+      )}
     />
     <Stack.Screen
       name="Session"
-      component={lazy(() => import('./more/sessions/SessionScreen'))}
+      component={createLazyComponent(
+        () => import('./more/sessions/SessionScreen'),
+      )}
     />
     <Stack.Screen
       name="Sessions"
-      component={lazy(() => import('./more/sessions/SessionsScreen'))}
+      component={createLazyComponent(
+        () => import('./more/sessions/SessionsScreen'),
+      )}
     />
     <Stack.Screen
       name="Settings"
-      component={lazy(() => import('./more/settings/SettingsScreen'))}
+      component={createLazyComponent(
+        () => import('./more/settings/SettingsScreen'),
+      )}
     />
     <Stack.Screen
       name="TuningEditor"
-      component={lazy(() => import('./more/tunings/TuningEditorScreen'))}
+      component={createLazyComponent(
+        () => import('./more/tunings/TuningEditorScreen'),
+      )}
     />
     <Stack.Screen
       name="Tunings"
-      component={lazy(() => import('./more/tunings/TuningsScreen'))}
+      component={createLazyComponent(
+        () => import('./more/tunings/TuningsScreen'),
+      )}
     />
   </>
 );
 
 function renderScreenLayout({ children }: { children: ReactNode }) {
-  return (
-    <ErrorBoundary>
-      <Suspense fallback={<LoadingView />}>{children}</Suspense>
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary>{children}</ErrorBoundary>;
 }
 
 export function StackNavigator({ rootRoute }: { rootRoute: RouteName }) {
