@@ -21,6 +21,11 @@
         color: CanvasText;
         background: Canvas;
       }
+      /* A phone sizes a text input by its content. */
+      input,
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -25,6 +25,9 @@ aside {
   gap: 12px;
   width: 330px;
 }
+h1 {
+  font-size: 20px;
+}
 h1,
 p {
   margin: 0;

@@ -12,3 +12,11 @@ jest.mock(
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 20_000,
 });
+
+// React Query polls a pending mutation for garbage collection, which would keep Jest from exiting.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
