@@ -4,7 +4,7 @@ import { Spectrum } from '../dsp/spectrum';
 
 /** Decimates both 44.1 and 48 kHz by three. */
 const BANDWIDTH_HZ = 5800;
-const FRAME_S = 0.02;
+const FRAME_S = 0.024;
 export const FRAME_HOP_S = 0.008;
 const HISTORY_S = 0.1;
 

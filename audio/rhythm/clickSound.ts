@@ -4,8 +4,8 @@ const LOW_HZ = 2349;
 
 export const CLICK_FREQUENCIES_HZ = [LOW_HZ, MIDDLE_HZ, HIGH_HZ] as const;
 
-/** Outside this band every click is 55 dB down, so onset detection can ignore it. */
-export const CLICK_BAND = { minHz: 1800, maxHz: 3700 } as const;
+/** Outside this band every click is over 45 dB down, so onset detection can ignore it. */
+export const CLICK_BAND = { minHz: 1900, maxHz: 3600 } as const;
 
 const CLICK_SOUNDS = {
   accent: { frequencyHz: HIGH_HZ, gain: 0.95 },
