@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate';
 import type { AppStorage } from '../AppStorage';
 import type { DataAccess } from '../database/Database';
 import { countAllRecords, scanTable } from '../database/scanTable';
-import { TABLE_NAMES, TABLES } from '../database/tables';
+import { TABLE_NAMES, TABLES, type TableName } from '../database/tables';
 import type { FilePath, FileStore } from '../FileStore';
 import { getMediaPath, getTempPath, listReferencedMedia } from '../media';
 import { loadSettings } from '../settingsStorage';
@@ -16,11 +16,20 @@ import {
   MANIFEST_ENTRY_NAME,
   manifestSchema,
   MAX_ARCHIVE_BYTES,
-  RECORDS_PER_PAGE,
   type Manifest,
 } from './format';
 import { createProgressCounter, type ProgressListener } from './progress';
 import { createZipWriter } from './zipWriter';
+
+const DEFAULT_PAGE_SIZE = 200;
+// A message can hold a 1.5 MB photo, so a default page could exceed MAX_ENTRY_BYTES.
+const CHAT_MESSAGE_PAGE_SIZE = 10;
+
+function getPageSize(tableName: TableName): number {
+  return tableName === 'chatMessages'
+    ? CHAT_MESSAGE_PAGE_SIZE
+    : DEFAULT_PAGE_SIZE;
+}
 
 /** Omits missing files, and rejects before anything is copied if the total is over the limit. */
 async function listExistingMedia(
@@ -64,20 +73,20 @@ async function writeArchive(
   onProgress: ProgressListener,
 ) {
   const manifest = await buildManifest(access, storage);
-  const advanceProgress = createProgressCounter(manifest, onProgress);
+  const progress = createProgressCounter(manifest, onProgress);
   const zip = createZipWriter(storage.files, path);
   await zip.addEntry(MANIFEST_ENTRY_NAME, strToU8(JSON.stringify(manifest)));
   for (const tableName of TABLE_NAMES) {
     await scanTable(
       access,
       TABLES[tableName],
-      RECORDS_PER_PAGE,
+      getPageSize(tableName),
       async (records, pageIndex) => {
         await zip.addEntry(
           getPageEntryName(tableName, pageIndex),
           strToU8(JSON.stringify(records)),
         );
-        advanceProgress();
+        progress.addRecords(records.length);
       },
     );
   }
@@ -86,7 +95,7 @@ async function writeArchive(
       getMediaEntryName(fileName),
       await storage.files.read(getMediaPath(fileName)),
     );
-    advanceProgress();
+    progress.addMediaFile();
   }
   await zip.close();
 }

@@ -7,7 +7,6 @@ import { TABLE_NAMES, type TableName } from '../database/tables';
 export const APP_ID = 'app.strumwright';
 export const FORMAT_VERSION = 1;
 export const MANIFEST_ENTRY_NAME = 'manifest.json';
-export const RECORDS_PER_PAGE = 200;
 
 // Android's file module takes a 32-bit signed read offset.
 export const MAX_ARCHIVE_BYTES = 2_000_000_000;

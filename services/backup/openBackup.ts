@@ -14,7 +14,6 @@ import {
   manifestSchema,
   type Manifest,
 } from './format';
-import { countPages } from './progress';
 import { openZipReader, type ZipReader } from './zipReader';
 
 type ReadEntry = ZipReader['readEntry'];
@@ -79,11 +78,12 @@ async function scanRecords(
 ) {
   for (const tableName of TABLE_NAMES) {
     const pageSchema = z.array(TABLES[tableName].schema);
-    const pageCount = countPages(manifest.recordCounts[tableName]);
-    for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    let remainingCount = manifest.recordCounts[tableName] ?? 0;
+    for (let pageIndex = 0; remainingCount > 0; pageIndex++) {
       const bytes = await readEntry(getPageEntryName(tableName, pageIndex));
       const records = validateJson(pageSchema, parseJson(strFromU8(bytes)));
       await onPage?.(tableName, records);
+      remainingCount -= records.length;
     }
   }
 }

@@ -1,24 +1,28 @@
-import { RECORDS_PER_PAGE, type Manifest } from './format';
+import type { Manifest } from './format';
 
 /** Receives the completed fraction, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
-export function countPages(recordCount = 0): number {
-  return Math.ceil(recordCount / RECORDS_PER_PAGE);
-}
+// The weight of one record is 1.
+const MEDIA_FILE_WEIGHT = 200;
 
-/** Returns a function to call after each record page and each media file. */
 export function createProgressCounter(
   { recordCounts, mediaFileNames }: Manifest,
   onProgress: ProgressListener,
-): () => void {
-  const pageCount = Object.values(recordCounts).reduce(
-    (sum, recordCount) => sum + countPages(recordCount),
-    0,
+) {
+  const totalWeight = Object.values(recordCounts).reduce(
+    (sum, recordCount) => sum + recordCount,
+    mediaFileNames.length * MEDIA_FILE_WEIGHT,
   );
-  let completedCount = 0;
-  return function advanceProgress() {
-    completedCount++;
-    onProgress(completedCount / (pageCount + mediaFileNames.length));
+  let completedWeight = 0;
+
+  function addWeight(weight: number) {
+    completedWeight += weight;
+    onProgress(completedWeight / totalWeight);
+  }
+
+  return {
+    addRecords: addWeight,
+    addMediaFile: () => addWeight(MEDIA_FILE_WEIGHT),
   };
 }

@@ -49,7 +49,7 @@ export function restoreBackup(
   onProgress: ProgressListener,
 ): Promise<void> {
   const { manifest } = backup;
-  const advanceProgress = createProgressCounter(manifest, onProgress);
+  const progress = createProgressCounter(manifest, onProgress);
   return replaceAllData(storage, manifest.settings, async transaction => {
     // Deferring lets assertConsistent report a dangling reference as a damaged backup.
     await transaction.sql.execute('PRAGMA defer_foreign_keys = ON');
@@ -58,12 +58,12 @@ export function restoreBackup(
       for (const record of records) {
         await repository.save(record);
       }
-      advanceProgress();
+      progress.addRecords(records.length);
     });
     await assertConsistent(transaction, manifest);
     for (const fileName of manifest.mediaFileNames) {
       await extractMediaFile(storage.files, backup, fileName);
-      advanceProgress();
+      progress.addMediaFile();
     }
   });
 }

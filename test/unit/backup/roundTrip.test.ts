@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
+import { MAX_PHOTO_BASE64_LENGTH } from '../../../model/chatRequest';
 import { createEmptySession } from '../../../model/session';
 import { createBackup } from '../../../services/backup/createBackup';
-import { RECORDS_PER_PAGE } from '../../../services/backup/format';
+import { MAX_ENTRY_BYTES } from '../../../services/backup/format';
 import { getMediaPath } from '../../../services/media';
 import { addAttachment, updateSession } from '../../../services/sessionWrites';
 import { loadSettings, saveSettings } from '../../../services/settingsStorage';
@@ -74,9 +75,8 @@ test('any data survives backup and restore unchanged', () =>
 
 test('a table that spans several pages keeps its order', async () => {
   const source = await createStorage();
-  const sessions = Array.from(
-    { length: 2 * RECORDS_PER_PAGE + 1 },
-    (_, index) => createEmptySession(`session-${index}`),
+  const sessions = Array.from({ length: 401 }, (_, index) =>
+    createEmptySession(`session-${index}`),
   );
   await saveRecords(source.database, { sessions });
 
@@ -109,6 +109,21 @@ test('a backup that was extracted and compressed again is restored', async () =>
   await expectRoundTrip(await createPopulatedStorage(), bytes =>
     zipSync({ 'My backup': unzipSync(bytes) }),
   );
+});
+
+test('a chat message page has room for a maximum-size photo per message', async () => {
+  const source = await createPopulatedStorage();
+  const [message] = await source.database.chatMessages.list();
+  const chatMessages = Array.from({ length: 100 }, (_, index) => ({
+    ...message,
+    id: `message-${index}`,
+  }));
+  await saveRecords(source.database, { chatMessages });
+
+  const entries = unzipSync(await createBackupBytes(source));
+
+  const page = JSON.parse(strFromU8(entries['records/chatMessages/0.json']));
+  expect(page.length * MAX_PHOTO_BASE64_LENGTH).toBeLessThan(MAX_ENTRY_BYTES);
 });
 
 test('a backup does not contain the install id', async () => {
