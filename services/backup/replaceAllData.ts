@@ -24,6 +24,9 @@ export async function replaceAllData(
 }
 
 /** Leaves no records or files, the default settings and a new install id. */
-export function deleteAllData(storage: AppStorage): Promise<void> {
-  return replaceAllData(storage, settingsSchema.parse({}));
+export async function deleteAllData(storage: AppStorage): Promise<void> {
+  await replaceAllData(storage, settingsSchema.parse({}));
+  // Deleted rows stay readable in SQLite's free pages until the file is rebuilt.
+  // The deletion has committed, so a failure here must not be reported as a failed write.
+  await storage.database.sql.execute('VACUUM').catch(() => {});
 }

@@ -26,3 +26,13 @@ test('replaces the install id', async () => {
     installId,
   );
 });
+
+test('leaves no deleted text in the database file', async () => {
+  const storage = await createPopulatedStorage();
+  const [{ title }] = await storage.database.sessions.list();
+
+  await deleteAllData(storage);
+
+  const fileBytes = Buffer.from(storage.connection.exportFile());
+  expect(fileBytes.includes(title)).toBe(false);
+});
