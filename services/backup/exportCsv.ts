@@ -32,12 +32,15 @@ async function listTuningRows(access: DataAccess): Promise<CsvRow[]> {
       Capo: reading.capoFret,
       'Mean absolute cents': roundTo(reading.meanAbsCents, 1),
     };
-    reading.centsPerString.forEach((cents, index) => {
-      const stringNumber = reading.notes.length - index;
+    // Ascending numbers keep the columns in order when string counts differ between rows.
+    const stringCount = reading.notes.length;
+    for (let stringNumber = 1; stringNumber <= stringCount; stringNumber++) {
+      const index = stringCount - stringNumber;
+      const cents = reading.centsPerString[index];
       row[`String ${stringNumber} note`] = reading.notes[index];
       row[`String ${stringNumber} cents`] =
         cents === null ? null : roundTo(cents, 1);
-    });
+    }
     return row;
   });
 }
