@@ -13,6 +13,7 @@ import type { ProgressListener } from '../../services/backup/progress';
 import { deleteAllData } from '../../services/backup/replaceAllData';
 import { restoreBackup } from '../../services/backup/restoreBackup';
 import { countAllRecords } from '../../services/database/scanTable';
+import type { FilePath } from '../../services/FileStore';
 import { useDatabase } from '../database';
 import { useRemountScreens } from '../remount';
 import { useServices } from '../services';
@@ -35,14 +36,14 @@ function useReloadAllData() {
   };
 }
 
-/** A long-running mutation that reports progress and keeps the screen on. */
+/** A long-running mutation that keeps the screen on. `progress` is null until the first report. */
 function useProgressMutation(
   runTask: (onProgress: ProgressListener) => Promise<void>,
 ) {
-  const [progress, setProgress] = useState(0);
+  const [progress, setProgress] = useState<number | null>(null);
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => runTask(setProgress),
-    onMutate: () => setProgress(0),
+    onMutate: () => setProgress(null),
   });
   useKeepAwake(isPending);
   return { start: () => mutate(), isPending, error, progress };
@@ -70,20 +71,26 @@ export function useRestoreBackup(
   const storage = useAppStorage();
   const { documentPicker } = useServices();
   const reloadAllData = useReloadAllData();
+
+  async function restoreFile(path: FilePath, onProgress: ProgressListener) {
+    const backup = await openBackup(storage.files, path);
+    const currentCounts = await countAllRecords(storage.database);
+    if (await confirmRestore(backup.manifest, currentCounts)) {
+      await restoreBackup(storage, backup, onProgress);
+      await reloadAllData('Backup restored');
+    }
+  }
+
   return useProgressMutation(async onProgress => {
     const path = await documentPicker.pickDocument();
     if (path === null) {
       return;
     }
-    const backup = await openBackup(storage.files, path);
-    if (
-      await confirmRestore(
-        backup.manifest,
-        await countAllRecords(storage.database),
-      )
-    ) {
-      await restoreBackup(storage, backup, onProgress);
-      await reloadAllData('Backup restored');
+    try {
+      await restoreFile(path, onProgress);
+    } finally {
+      // Each pick copies the whole archive, so rejected or cancelled ones would fill the disk.
+      await storage.files.remove(path).catch(() => {});
     }
   });
 }

@@ -27,7 +27,7 @@ const DESTINATIONS = [
   {
     route: 'Settings',
     icon: 'cog-outline',
-    subtitle: 'Reference pitch, units, theme and your data',
+    subtitle: 'Reference pitch, units, theme and backup',
   },
 ] as const;
 

@@ -57,3 +57,22 @@ test('a backup that cannot be written shows an error', async () => {
 
   expect(await screen.findByText('No backup was made')).toBeOnTheScreen();
 });
+
+test('the copy of a rejected file is removed', async () => {
+  const { services } = await openDataScreen();
+
+  await pickBackup(services, new Uint8Array(100));
+
+  expect(await services.files.getSize(PICKED_PATH)).toBeNull();
+});
+
+test('back navigation is blocked during a restore', async () => {
+  const { services } = await openDataScreen();
+  await pickBackup(services, readFixture('backup-v1.zip'));
+  jest.spyOn(services.files, 'write').mockReturnValue(new Promise(() => {}));
+  await pressButton('Replace');
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Restoring')).toBeOnTheScreen();
+});

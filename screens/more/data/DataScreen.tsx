@@ -1,8 +1,11 @@
+import { usePreventRemove } from '@react-navigation/native';
 import {
   useRestoreBackup,
   useShareBackup,
   useShareCsv,
+  type ProgressMutation,
 } from '../../../contexts/queries/backup';
+import { showToast } from '../../../contexts/toast';
 import { Button } from '../../../controls/Button';
 import { Columns } from '../../../controls/Columns';
 import { useConfirm } from '../../../controls/ConfirmProvider';
@@ -10,6 +13,11 @@ import { Screen } from '../../../controls/Screen';
 import { Section } from '../../../controls/Section';
 import { describeRestore } from './describeRestore';
 import { TaskStatus } from './TaskStatus';
+
+// Excludes the time in a system picker or share sheet, whose promise may never settle.
+function isInProgress({ isPending, progress }: ProgressMutation): boolean {
+  return isPending && progress !== null && progress < 1;
+}
 
 export default function DataScreen() {
   const requestConfirmation = useConfirm();
@@ -23,6 +31,10 @@ export default function DataScreen() {
     }),
   );
   const isBusy = backup.isPending || restore.isPending || csvExport.isPending;
+  // Only this screen shows a task's progress and its error.
+  usePreventRemove([backup, restore].some(isInProgress), () =>
+    showToast('error', 'Stay here until this has finished.'),
+  );
 
   return (
     <Screen title="Backup and export">

@@ -20,6 +20,13 @@ export function TaskStatus({
   if (!task.isPending) {
     return null;
   }
+  if (task.progress === null) {
+    return (
+      <Text variant="caption" color="dim">
+        Getting ready…
+      </Text>
+    );
+  }
   return (
     <>
       <ProgressBar label={progressLabel} fraction={task.progress} />
