@@ -1,3 +1,4 @@
+import type { Attachment } from '../model/attachment';
 import { createId } from '../model/createId';
 import {
   createEmptySession,
@@ -7,7 +8,7 @@ import {
 import { UserFacingError } from '../model/UserFacingError';
 import type { DataAccess, Database } from './database/Database';
 import type { FilePath, FileStore } from './FileStore';
-import { createMediaFileName, getMediaPath, importMediaFile } from './media';
+import { createMediaFileName, getMediaPath } from './media';
 
 export type AttachmentSource =
   | { kind: 'photo'; path: FilePath }
@@ -42,16 +43,14 @@ export function updateSession(
   );
 }
 
-async function storeFile(
+function writeAttachmentFile(
   files: FileStore,
   source: AttachmentSource,
-): Promise<string> {
-  if (source.kind === 'photo') {
-    return importMediaFile(files, source.path);
-  }
-  const fileName = createMediaFileName('clip.wav');
-  await files.write(getMediaPath(fileName), source.wav);
-  return fileName;
+  path: FilePath,
+): Promise<void> {
+  return source.kind === 'photo'
+    ? files.copy(source.path, path)
+    : files.write(path, source.wav);
 }
 
 export async function addAttachment(
@@ -60,16 +59,26 @@ export async function addAttachment(
   sessionId: string,
   source: AttachmentSource,
 ): Promise<void> {
-  const fileName = await storeFile(files, source);
-  await database.runTransaction(async transaction => {
-    await applyChanges(transaction, sessionId, {});
-    await transaction.attachments.save({
-      id: createId(),
-      sessionId,
-      kind: source.kind,
-      fileName,
-      durationS: source.kind === 'audio' ? source.durationS : null,
-      createdAt: Date.now(),
+  const attachment: Attachment = {
+    id: createId(),
+    sessionId,
+    kind: source.kind,
+    fileName: createMediaFileName(
+      source.kind === 'photo' ? source.path : 'clip.wav',
+    ),
+    durationS: source.kind === 'audio' ? source.durationS : null,
+    createdAt: Date.now(),
+  };
+  const path = getMediaPath(attachment.fileName);
+  try {
+    await writeAttachmentFile(files, source, path);
+    await database.runTransaction(async transaction => {
+      await applyChanges(transaction, sessionId, {});
+      await transaction.attachments.save(attachment);
     });
-  });
+  } catch (error) {
+    // On a full disk, the orphaned file would use the space that a retry needs.
+    await files.remove(path);
+    throw error;
+  }
 }

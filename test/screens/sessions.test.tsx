@@ -94,6 +94,16 @@ describe('editing', () => {
     expect(screen.getByText('Enter 20 to 300 BPM.')).toBeOnTheScreen();
   });
 
+  test('an out-of-range tempo does not store its valid prefix', async () => {
+    const { database } = await openSessions({ records: { sessions: [SONG] } });
+    await pressButton(/Last train/);
+
+    await typeText('Tempo', '35');
+    await typeText('Tempo', '350');
+
+    expect(await database.sessions.list()).toMatchObject([{ tempo: 92 }]);
+  });
+
   test('transposing rewrites the chords', async () => {
     await openNewSession();
     await typeText('Chords', 'Am F');
@@ -156,6 +166,16 @@ describe('clips', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText('Clip 1 · 1 s')).toBeOnTheScreen();
+  });
+
+  test('a failed database write leaves no media file', async () => {
+    const { services } = await openNewSession();
+    await failDatabaseWrites(services);
+    await recordAudio(services, 1);
+
+    await pressButton('Stop recording');
+
+    expect(await services.files.listFiles('documents/media')).toEqual([]);
   });
 
   test('a clip is shared from the cache', async () => {

@@ -34,6 +34,7 @@ export function ChordsSection({ session, onChange }: SessionSectionProps) {
         label="Chords"
         placeholder="Am  F  C  G"
         autoCorrect={false}
+        scrollEnabled={false}
         value={session.chords}
         onChange={chords => onChange({ chords })}
         style={styles.input}

@@ -7,7 +7,7 @@ import { useServices } from '../../../contexts/services';
 import { showErrorToast } from '../../../contexts/toast';
 import { DeleteButton } from '../../../controls/DeleteButton';
 import { IconButton } from '../../../controls/IconButton';
-import { QueryView } from '../../../controls/QueryView';
+import { QueryScreen } from '../../../controls/QueryScreen';
 import { Screen } from '../../../controls/Screen';
 import { useDiscardGuard } from '../../../controls/useDiscardGuard';
 import { WriteErrorNotice } from '../../../controls/WriteErrorNotice';
@@ -101,10 +101,10 @@ export default function SessionScreen({ route }: ScreenProps<'Session'>) {
   const { sessionId } = route.params;
   const sessionQuery = useSession(sessionId);
   return (
-    <QueryView query={sessionQuery}>
+    <QueryScreen title="Session" query={sessionQuery}>
       {storedSession => (
         <SessionEditor sessionId={sessionId} storedSession={storedSession} />
       )}
-    </QueryView>
+    </QueryScreen>
   );
 }
