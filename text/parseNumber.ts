@@ -2,7 +2,7 @@ import { formatQuantity, formatRange, roundTo } from './formatNumber';
 import type { NumberSpec, Unit } from './units';
 
 /** `value` is in the base unit; `unit` is the one that the input was read in. */
-export type ParsedNumber =
+type ParsedNumber =
   | { status: 'valid'; value: number; unit: Unit }
   | { status: 'empty' }
   | { status: 'invalid'; message: string };

@@ -8,7 +8,7 @@ import { useDraft } from '../../../contexts/useDraft';
 import { useSelection } from '../../../contexts/useSelection';
 import { EditorFrame } from '../../../controls/EditorFrame';
 import { InstrumentFields } from '../../../controls/InstrumentFields';
-import { QueryView } from '../../../controls/QueryView';
+import { QueryScreen } from '../../../controls/QueryScreen';
 import type { Instrument } from '../../../model/instrument';
 import {
   buildInstrument,
@@ -89,14 +89,14 @@ export default function InstrumentEditorScreen({
   const instrumentQuery = useInstrument(route.params.instrumentId);
   const tuningsQuery = useTunings();
   return (
-    <QueryView query={tuningsQuery}>
+    <QueryScreen title="Instrument" query={tuningsQuery}>
       {tunings => (
-        <QueryView query={instrumentQuery}>
+        <QueryScreen title="Instrument" query={instrumentQuery}>
           {instrument => (
             <InstrumentEditor instrument={instrument} tunings={tunings} />
           )}
-        </QueryView>
+        </QueryScreen>
       )}
-    </QueryView>
+    </QueryScreen>
   );
 }

@@ -3,7 +3,7 @@ import {
   useClimateReading,
   usePlaceSummaries,
 } from '../../../contexts/queries/climateReadings';
-import { QueryView } from '../../../controls/QueryView';
+import { QueryScreen } from '../../../controls/QueryScreen';
 import { extendPeriod, type ClimateFilter } from '../../../model/climateFilter';
 import type { ClimateReading } from '../../../model/climateReading';
 import type { ScreenProps } from '../../../routes';
@@ -32,7 +32,7 @@ export default function ClimateEditorScreen({
   }
 
   return (
-    <QueryView query={readingQuery}>
+    <QueryScreen title="Reading" query={readingQuery}>
       {reading => (
         <ClimateForm
           reading={reading}
@@ -40,6 +40,6 @@ export default function ClimateEditorScreen({
           onSaved={updateRoomFilter}
         />
       )}
-    </QueryView>
+    </QueryScreen>
   );
 }

@@ -1,5 +1,5 @@
-import { Columns } from '../../../controls/Columns';
 import type { Option } from '../../../controls/Option';
+import { PickerRow } from '../../../controls/PickerRow';
 import { PickerTrigger } from '../../../controls/PickerTrigger';
 import {
   CLIMATE_PERIODS,
@@ -36,7 +36,7 @@ export interface FilterProps {
 
 export function FilterPickers({ places, filter, onFilterChange }: FilterProps) {
   return (
-    <Columns>
+    <PickerRow>
       <PickerTrigger
         icon="home-outline"
         label="Show place"
@@ -51,6 +51,6 @@ export function FilterPickers({ places, filter, onFilterChange }: FilterProps) {
         value={filter.period}
         onChange={period => onFilterChange({ period })}
       />
-    </Columns>
+    </PickerRow>
   );
 }

@@ -7,7 +7,7 @@ import {
 import { useDraft } from '../../../contexts/useDraft';
 import { EditorFrame } from '../../../controls/EditorFrame';
 import { PickerField } from '../../../controls/PickerField';
-import { QueryView } from '../../../controls/QueryView';
+import { QueryScreen } from '../../../controls/QueryScreen';
 import { SwitchRow } from '../../../controls/SwitchRow';
 import { TextField } from '../../../controls/TextField';
 import {
@@ -105,8 +105,8 @@ export default function TuningEditorScreen({
 }: ScreenProps<'TuningEditor'>) {
   const tuningsQuery = useTunings();
   return (
-    <QueryView query={tuningsQuery}>
+    <QueryScreen title="Tuning" query={tuningsQuery}>
       {tunings => <TuningEditor tunings={tunings} {...route.params} />}
-    </QueryView>
+    </QueryScreen>
   );
 }
