@@ -9,7 +9,7 @@ export interface QueryState<Data> {
   refetch(): unknown;
 }
 
-interface QueryViewProps<Data> {
+export interface QueryViewProps<Data> {
   query: QueryState<Data>;
   children(data: Data): ReactNode;
 }
