@@ -59,8 +59,8 @@ export function EditorFrame<Values, Output>({
     draft.isDirty || isNew ? (
       <>
         {draft.hasVisibleErrors && (
-          <Text variant="caption" color="bad" align="center">
-            Not saved yet. Check the fields marked in red.
+          <Text role="alert" variant="annotation" color="bad" align="center">
+            Not saved yet. Check the fields in red.
           </Text>
         )}
         <Columns>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Draft } from '../contexts/useDraft';
 import { Button } from './Button';
 import { Columns } from './Columns';
@@ -16,14 +16,48 @@ interface FormDialogProps<Values, Output> {
   children: ReactNode;
 }
 
-/** A dialog for a form that is too short to need its own screen. */
+interface DiscardPromptProps {
+  onKeep(): void;
+  onDiscard(): void;
+}
+
+/** Replaces the footer: iOS cannot present the `useConfirm` dialog over a sibling modal. */
+function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps) {
+  return (
+    <>
+      <Text role="alert" align="center">
+        Discard changes?
+      </Text>
+      <Columns>
+        <Button label="Keep editing" onPress={onKeep} />
+        <Button type="destructive" label="Discard" onPress={onDiscard} />
+      </Columns>
+    </>
+  );
+}
+
+/**
+ * A dialog for a form that is too short to need its own screen. Android's back
+ * button asks before it discards changes; Cancel does not.
+ */
 export function FormDialog<Values extends object, Output>({
   draft,
   submitLabel,
   isBusy,
   onSubmit,
+  onDismiss,
   ...dialogProps
 }: FormDialogProps<Values, Output>) {
+  const [isPromptVisible, setIsPromptVisible] = useState(false);
+
+  function requestDismissal() {
+    if (draft.isDirty) {
+      setIsPromptVisible(true);
+    } else {
+      onDismiss();
+    }
+  }
+
   function submitDraft() {
     const output = draft.submit();
     if (output !== null) {
@@ -31,7 +65,12 @@ export function FormDialog<Values extends object, Output>({
     }
   }
 
-  const footer = (
+  const footer = isPromptVisible ? (
+    <DiscardPrompt
+      onKeep={() => setIsPromptVisible(false)}
+      onDiscard={onDismiss}
+    />
+  ) : (
     <>
       {draft.hasVisibleErrors && Object.keys(draft.values).length > 1 && (
         <Text variant="caption" color="bad" align="center">
@@ -39,7 +78,7 @@ export function FormDialog<Values extends object, Output>({
         </Text>
       )}
       <Columns>
-        <Button label="Cancel" onPress={dialogProps.onDismiss} />
+        <Button label="Cancel" onPress={onDismiss} />
         <Button
           type="primary"
           label={submitLabel}
@@ -49,5 +88,7 @@ export function FormDialog<Values extends object, Output>({
       </Columns>
     </>
   );
-  return <Dialog {...dialogProps} footer={footer} />;
+  return (
+    <Dialog {...dialogProps} footer={footer} onDismiss={requestDismissal} />
+  );
 }

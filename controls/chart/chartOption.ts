@@ -15,7 +15,7 @@ export interface ChartData {
   band: { min: number; max: number };
 }
 
-export const AXIS_WIDTH = 40;
+export const AXIS_WIDTH = 48;
 const RANGE_PADDING_RATIO = 0.12;
 const MAX_LARGE_SYMBOL_COUNT = 40;
 
