@@ -11,7 +11,8 @@ export function createQueryClient(): QueryClient {
         staleTime: Infinity,
         gcTime: 0,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A pending mutation without observers is polled every gcTime, so 0 would busy-loop.
+      mutations: { networkMode: 'always', gcTime: 1000 },
     },
   });
 }
