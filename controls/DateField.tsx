@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useServices } from '../contexts/services';
 import { useAppColorScheme } from '../contexts/theme';
 import type { FieldBinding } from '../contexts/useDraft';
@@ -9,6 +9,7 @@ import { Field, useInputBoxStyle } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { WheelDialog } from './WheelDialog';
 
 interface DateFieldProps extends FieldBinding<number> {
   label: string;
@@ -29,6 +30,11 @@ export function DateField({
   const [isOpen, setIsOpen] = useState(false);
   const text = mode === 'date' ? formatDate(value) : formatDateTime(value);
 
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   function confirmDate(date: Date) {
     setIsOpen(false);
     onChange(date.getTime());
@@ -39,7 +45,7 @@ export function DateField({
       <Touchable
         aria-label={`${label}: ${text}`}
         style={[boxStyle, styles.box]}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
       >
         <Text variant="button">{text}</Text>
         <Icon name="calendar" color="dim" />
@@ -51,6 +57,7 @@ export function DateField({
           value={new Date(value)}
           maximumDate={new Date()}
           colorScheme={colorScheme}
+          WheelDialog={WheelDialog}
           onConfirm={confirmDate}
           onCancel={() => setIsOpen(false)}
         />

@@ -10,14 +10,12 @@ import {
 } from 'react-native';
 import { usePalette } from '../contexts/theme';
 import { opacities, sizes } from '../theme';
-import { Button } from './Button';
-import { Columns } from './Columns';
-import { Dialog } from './Dialog';
 import { Icon, type IconName } from './Icon';
 import type { Option, SelectProps } from './Option';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { WheelDialog } from './WheelDialog';
 
 interface PlatformPickerProps {
   label: string;
@@ -68,19 +66,10 @@ function WheelPicker({
         {children}
       </Touchable>
       {wheelIndex !== null && (
-        <Dialog
+        <WheelDialog
           title={label}
-          onDismiss={() => setWheelIndex(null)}
-          footer={
-            <Columns>
-              <Button label="Cancel" onPress={() => setWheelIndex(null)} />
-              <Button
-                type="primary"
-                label="Choose"
-                onPress={() => confirmIndex(wheelIndex)}
-              />
-            </Columns>
-          }
+          onConfirm={() => confirmIndex(wheelIndex)}
+          onCancel={() => setWheelIndex(null)}
         >
           <Picker
             testID="picker-wheel"
@@ -90,7 +79,7 @@ function WheelPicker({
           >
             {renderItems(options)}
           </Picker>
-        </Dialog>
+        </WheelDialog>
       )}
     </>
   );

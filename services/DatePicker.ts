@@ -1,4 +1,11 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
+
+export interface WheelDialogProps {
+  title: string;
+  onConfirm(): void;
+  onCancel(): void;
+  children: ReactNode;
+}
 
 export interface DatePickerProps {
   title: string;
@@ -6,6 +13,8 @@ export interface DatePickerProps {
   value: Date;
   maximumDate: Date;
   colorScheme: 'dark' | 'light';
+  /** Frames a platform picker that has no dialog of its own. */
+  WheelDialog: ComponentType<WheelDialogProps>;
   onConfirm(value: Date): void;
   onCancel(): void;
 }

@@ -1,4 +1,3 @@
-import '../support/nativeModules/datePicker';
 import '../support/nativeModules/documentPicker';
 import '../support/nativeModules/fileSystem';
 import '../support/nativeModules/share';
