@@ -1,5 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { toByteArray } from 'base64-js';
+import { strFromU8 } from 'fflate';
 import { createId } from '../../model/createId';
 import type { FilePath, FileStore } from '../FileStore';
 import {
@@ -8,6 +9,14 @@ import {
   resolveAbsolutePath,
   resolveFileUri,
 } from './filePaths';
+
+// A Hermes built-in that React Native's types omit.
+declare function btoa(latin1Text: string): string;
+
+/** Encoding in JavaScript would block the thread for seconds on a long clip. */
+function encodeBase64(bytes: Uint8Array): string {
+  return btoa(strFromU8(bytes, true));
+}
 
 function checkExists(path: FilePath): Promise<boolean> {
   return fs.exists(resolveAbsolutePath(path));
@@ -65,12 +74,12 @@ export const deviceFileStore: FileStore = {
 
   async write(path, bytes) {
     const absolutePath = await prepareDestination(path);
-    await fs.writeFile(absolutePath, fromByteArray(bytes), 'base64');
+    await fs.writeFile(absolutePath, encodeBase64(bytes), 'base64');
   },
 
   async append(path, bytes) {
     const absolutePath = await prepareDestination(path);
-    await fs.appendFile(absolutePath, fromByteArray(bytes), 'base64');
+    await fs.appendFile(absolutePath, encodeBase64(bytes), 'base64');
   },
 
   async copy(source, destination) {
