@@ -20,9 +20,9 @@ export interface Origin {
 }
 
 /** `unknownDelay` means that the count-in was not detected and there is no fallback. */
-export type TakeStatus = 'running' | 'complete' | 'unknownDelay';
+type TakeStatus = 'running' | 'complete' | 'unknownDelay';
 
-export interface TakeResult extends TakeScore {
+interface TakeResult extends TakeScore {
   readonly delaySource: DelaySource;
 }
 

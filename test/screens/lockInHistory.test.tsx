@@ -33,44 +33,50 @@ async function openHistory(lockInSessions = [EARLIER, LATER]) {
   await openTab('Practice');
   await pressButton('Lock-In');
   await pressButton('History');
-  await flushUpdates();
 }
 
-test('the empty state shows without sessions', async () => {
-  await openHistory([]);
+describe('LockInHistoryScreen', () => {
+  // FlatList updates on a timer after its data changes.
+  afterEach(flushUpdates);
 
-  expect(screen.getByText('No takes yet')).toBeOnTheScreen();
-});
+  test('the empty state shows without sessions', async () => {
+    await openHistory([]);
 
-test('the chart runs from the oldest session to the newest', async () => {
-  await openHistory();
+    expect(screen.getByText('No takes yet')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByLabelText(/2 takes: from 50% to 100%/)).toBeOnTheScreen();
-});
+  test('the chart runs from the oldest session to the newest', async () => {
+    await openHistory();
 
-test('a row expands to its spread and ignored count', async () => {
-  await openHistory();
+    expect(
+      screen.getByLabelText(/2 takes: from 50% to 100%/),
+    ).toBeOnTheScreen();
+  });
 
-  await pressButton(/80 BPM/);
+  test('a row expands to its spread and ignored count', async () => {
+    await openHistory();
 
-  expect(screen.getByText('±20 ms')).toBeOnTheScreen();
-  expect(screen.getByText(/3 notes ignored/)).toBeOnTheScreen();
-});
+    await pressButton(/80 BPM/);
 
-test('the filter keeps one subdivision', async () => {
-  await openHistory();
+    expect(screen.getByText('±20 ms')).toBeOnTheScreen();
+    expect(screen.getByText(/3 notes ignored/)).toBeOnTheScreen();
+  });
 
-  await selectOption('Takes to show', 'Eighths');
+  test('the filter keeps one subdivision', async () => {
+    await openHistory();
 
-  expect(screen.getByText(/BPM ·/)).toHaveTextContent('96 BPM · Eighths');
-});
+    await selectOption('Takes to show', 'Eighths');
 
-test('a deleted session leaves the list', async () => {
-  await openHistory();
-  await pressButton(/96 BPM/);
+    expect(screen.getByText(/BPM ·/)).toHaveTextContent('96 BPM · Eighths');
+  });
 
-  await pressButton('Delete take');
-  await pressButton('Delete');
+  test('a deleted session leaves the list', async () => {
+    await openHistory();
+    await pressButton(/96 BPM/);
 
-  expect(screen.getByText(/BPM ·/)).toHaveTextContent('80 BPM · Clave 3-2');
+    await pressButton('Delete take');
+    await pressButton('Delete');
+
+    expect(screen.getByText(/BPM ·/)).toHaveTextContent('80 BPM · Clave 3-2');
+  });
 });
