@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { usePalette } from '../contexts/theme';
-import { opacities, sizes } from '../theme';
+import { opacities, sizes, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import type { Option, SelectProps } from './Option';
 import { Row } from './Row';
@@ -162,7 +162,8 @@ export function PickerTrigger<Value>({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget },
-  value: { flexGrow: 1 },
+  // Cancels the row's gap: the arrow glyph has its own padding.
+  value: { flexGrow: 1, marginRight: -spacing.sm },
   picker: { flex: 1, color: 'transparent', backgroundColor: 'transparent' },
   disabled: { opacity: opacities.disabled },
   // TalkBack skips a view whose opacity is exactly 0.
