@@ -20,7 +20,10 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** A modal that is open while it is mounted. It covers toasts, so show errors inside it. */
+/**
+ * A modal that is open while it is mounted. It covers toasts, so show errors
+ * inside it. iOS presents a second Dialog only if it is a descendant of the first.
+ */
 export function Dialog({ title, onDismiss, footer, children }: DialogProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -34,6 +37,8 @@ export function Dialog({ title, onDismiss, footer, children }: DialogProps) {
     <Modal
       transparent
       statusBarTranslucent
+      // The default is portrait only, which would rotate an iPad.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onDismiss}
     >
