@@ -229,7 +229,8 @@ export function StackNavigator({ rootRoute }: { rootRoute: RouteName }) {
     <Stack.Navigator
       initialRouteName={rootRoute}
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
+      // The full-screen back swipe of iOS 26 would compete with sliders and drag handles.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
     >
       {SCREENS}
     </Stack.Navigator>
