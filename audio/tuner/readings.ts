@@ -10,7 +10,7 @@ export interface SingleReading {
   pluckCount: number;
 }
 
-/** `incomplete` means that the last strum had too few strings. */
+/** `incomplete` means that the last strum had too few open strings; no offset is given. */
 export type StrumStatus = 'idle' | 'measuring' | 'final' | 'incomplete';
 
 export interface ActiveString {

@@ -6,9 +6,9 @@ import { TunerInput, type Attack } from './tunerInput';
 
 // The attack is noisy, and sharp while the strings swing widely.
 const SKIPPED_ATTACK_SECONDS = 0.16;
-// Each analysis takes up to three more hops, which must end by 0.7 s and 1.5 s.
-const FIRST_ANALYSIS_SECONDS = 0.56;
-const FINAL_ANALYSIS_SECONDS = 1.36;
+// Each analysis of six strings takes three more hops, which must end by 0.7 s and 1.5 s.
+const FIRST_ANALYSIS_SECONDS = 0.52;
+const FINAL_ANALYSIS_SECONDS = 1.32;
 const LATE_FRAME_SECONDS = 1;
 
 function countHeard(cents: StrumReading['cents']): number {
@@ -140,9 +140,14 @@ export class StrumTuner {
     { cents }: StrumResult,
     statusIfComplete: StrumStatus,
   ): void {
-    const status = isCompleteStrum(cents) ? statusIfComplete : 'incomplete';
-    this.heldCents = cents;
-    this.reading = { status, cents, activeString: null };
+    // The fit assumes that most strings sound, so the offsets of an incomplete strum are unreliable.
+    const isComplete = isCompleteStrum(cents);
+    this.heldCents = isComplete ? cents : cents.map(() => null);
+    this.reading = {
+      status: isComplete ? statusIfComplete : 'incomplete',
+      cents: this.heldCents,
+      activeString: null,
+    };
   }
 
   // A knock over strings that are dying away must not replace their reading with a poorer one.

@@ -1,9 +1,12 @@
 import { clamp, computeMean } from '../../statistics';
 import type { PitchEstimate } from '../partials';
 
-const LONG_FRAME_COUNT = 10;
+const LONG_FRAME_COUNT = 30;
+const MEDIUM_FRAME_COUNT = 8;
 const SHORT_FRAME_COUNT = 5;
-// How far the long mean may trail the short one, and the result the latest frame.
+// The long mean may correct the medium one only by its noise, which is this much of one frame's.
+const MEDIUM_NOISE_RATIO = 0.15;
+// How far the medium mean may trail the short one, and the result the latest frame.
 const MAX_DRIFT_CENTS = 0.2;
 const MAX_LAG_CENTS = 0.5;
 // Under vibrato or beats the latest frame is the worse guide, so movement allows more lag.
@@ -31,8 +34,13 @@ export class PitchSmoother {
     }
     const latestCents = recentCents.slice(-SHORT_FRAME_COUNT);
     const noiseCents = Math.sqrt(variance);
-    const meanCents = clampAround(
+    const denoisedCents = clampAround(
       computeMean(recentCents),
+      computeMean(recentCents.slice(-MEDIUM_FRAME_COUNT)),
+      MEDIUM_NOISE_RATIO * noiseCents,
+    );
+    const meanCents = clampAround(
+      denoisedCents,
       computeMean(latestCents),
       MAX_DRIFT_CENTS + noiseCents,
     );

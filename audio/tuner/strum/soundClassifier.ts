@@ -5,7 +5,7 @@ import {
   type Peak,
 } from '../peakFinder';
 import { OtherStrings } from './otherStrings';
-import { isFitted, type StringFit, type StringState } from './stringFit';
+import { isFitted, type StringState } from './stringFit';
 import type { StrumSpectrum } from './strumSpectrum';
 
 // In resolution steps.
@@ -61,16 +61,20 @@ function isFrettedChord(
   );
 }
 
-/** Per string, its fit if it was played open: none of a fretted chord, and none that only resonates with a lone string. */
-export function selectStrummedStrings(
+// The other strings of a real guitar resonate with a lone one.
+function isLoneString(
+  { peaks }: StrumSpectrum,
+  states: readonly StringState[],
+): boolean {
+  const minPower = MIN_LONE_STRING_SHARE * sumPower(peaks);
+  return states
+    .filter(isFitted)
+    .some(fit => sumPower(fit.observations.map(({ peak }) => peak)) > minPower);
+}
+
+export function isOpenStrum(
   spectrum: StrumSpectrum,
   states: readonly StringState[],
-): (StringFit | null)[] {
-  const minLonePower = MIN_LONE_STRING_SHARE * sumPower(spectrum.peaks);
-  const fits = isFrettedChord(spectrum, states) ? [] : states.filter(isFitted);
-  const loneFit = fits.find(
-    fit => sumPower(fit.observations.map(({ peak }) => peak)) > minLonePower,
-  );
-  const strummedFits = loneFit ? [loneFit] : fits;
-  return states.map(state => strummedFits.find(fit => fit === state) ?? null);
+): boolean {
+  return !isFrettedChord(spectrum, states) && !isLoneString(spectrum, states);
 }

@@ -7,7 +7,8 @@ import { DiscontinuityDetector } from '../discontinuityDetector';
 import { PeakFinder, sumPower } from '../peakFinder';
 import { findSeparableStrings } from '../separability';
 import type { TunerInput } from '../tunerInput';
-import { isRinging, selectStrummedStrings } from './soundClassifier';
+import { isOpenStrum, isRinging } from './soundClassifier';
+import { isFitted } from './stringFit';
 import { computeOffsetCents } from './stringOffset';
 import { fitStrings } from './strumFit';
 import { createStrumSpectrum } from './strumSpectrum';
@@ -23,7 +24,8 @@ export interface StrumResult {
 
 const FFT_SIZE = 16384;
 
-const FITS_PER_HOP = 20;
+// Six strings then take three hops, each about as long as the transform.
+const FITS_PER_HOP = 13;
 const MIN_RISEN_POWER_SHARE = 0.3;
 
 function selectLongerSide(frame: Float64Array, position: number): Float64Array {
@@ -99,13 +101,16 @@ export class StrumAnalyzer {
       fitStrings(spectrum, this.targetsHz),
       FITS_PER_HOP,
     );
+    const isOpen = isOpenStrum(spectrum, states);
     const separable = findSeparableStrings(this.targetsHz);
     const risenPower = background
       ? sumPower(selectRisenPeaks(peaks, background))
       : 0;
     return {
-      cents: selectStrummedStrings(spectrum, states).map((fit, index) =>
-        fit && separable[index] ? computeOffsetCents(fit) : null,
+      cents: states.map((state, index) =>
+        isOpen && separable[index] && isFitted(state)
+          ? computeOffsetCents(state)
+          : null,
       ),
       isNewSound: risenPower > MIN_RISEN_POWER_SHARE * sumPower(peaks),
       breakSeconds:
