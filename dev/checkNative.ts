@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkAutolinking } from './nativeChecks/autolinking';
+import { evaluateBundledModules } from './nativeChecks/bundleEvaluation';
 import { measurePackageSizes } from './nativeChecks/packageSizes';
 import {
   buildReleaseBundle,
@@ -36,6 +37,9 @@ function checkPlatform(platform: Platform, outputDirectory: string) {
   printSizes(platform, bundle);
   checkBundleSources(bundle.sourceMap.sources);
   checkBytecodeSize(bundle.bytecodeBytes);
+
+  const moduleCount = evaluateBundledModules(bundle);
+  console.log(`${platform}: ${moduleCount} bundled modules evaluated`);
 }
 
 const libraryCount = checkAutolinking();
