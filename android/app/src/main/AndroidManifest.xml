@@ -7,10 +7,9 @@
     <!-- Taking photos. The system photo picker needs no permission. -->
     <uses-permission android:name="android.permission.CAMERA" />
 
-    <!-- Metronome playback in the background -->
+    <!-- Metronome playback in the background. Media notifications need no POST_NOTIFICATIONS. -->
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK" />
-    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
 
     <!-- AI chat -->
     <uses-permission android:name="android.permission.INTERNET" />
