@@ -1,7 +1,7 @@
 import tunings from '../assets/tunings.json';
 import type { TuningLayout } from './tuning';
 
-export interface BuiltInTuning extends TuningLayout {
+interface BuiltInTuning extends TuningLayout {
   id: string;
   name: string;
   family: string;

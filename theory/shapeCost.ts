@@ -13,6 +13,8 @@ export const SHAPE_COSTS = {
   barre: 0.4,
   fullReach: 0.7,
   crossNeckReach: 1.5,
+  bassSideReach: 1.3,
+  straddle: 0.4,
   stretch: 0.8,
   splitLowestFret: 1.2,
   perCrowdedFinger: 0.6,
@@ -23,7 +25,7 @@ export const SHAPE_COSTS = {
   mutedTrebleCourse: 0.5,
   mutedInnerCourse: 2.6,
   powerChordPerCourseFromBass: 0.4,
-  omittedFifth: 0.1,
+  omittedFifth: 0.5,
   unison: 0.5,
   fifthInBass: 1.2,
   otherInversion: 3.2,
@@ -32,6 +34,8 @@ export const SHAPE_COSTS = {
 
 const MIN_SPLIT_DISTANCE = 3;
 const MIN_CROSS_NECK_DISTANCE = 5;
+const MIN_STRADDLE_DISTANCE = 4;
+const MIN_STRADDLE_FRETS = 2;
 
 /** The cost of separate fingers far apart on the lowest fret, as in 102210 or 101011. */
 function computeSplitCost(placements: FingerPlacement[]): number {
@@ -50,18 +54,41 @@ function computeSplitCost(placements: FingerPlacement[]): number {
   return hasFingerBetween ? SHAPE_COSTS.splitLowestFret : 0;
 }
 
+function isAtFullReach(placements: FingerPlacement[]): boolean {
+  const fretSpan = placements[placements.length - 1].fret - placements[0].fret;
+  return fretSpan + 1 === REACH_FRETS;
+}
+
 /** A barre with the little finger across the neck from another finger, as in 431112. */
 function hasCrossNeckReach(placements: FingerPlacement[]): boolean {
-  const { firstCourse, fret } = placements[placements.length - 1];
+  const { firstCourse } = placements[placements.length - 1];
   return (
     isBarre(placements[0]) &&
-    fret - placements[0].fret + 1 === REACH_FRETS &&
+    isAtFullReach(placements) &&
     placements
       .slice(1)
       .some(
         other =>
           Math.abs(other.firstCourse - firstCourse) >= MIN_CROSS_NECK_DISTANCE,
       )
+  );
+}
+
+/** The little finger at full reach on the bass side of the index finger, as in x43121. */
+function hasBassSideReach(placements: FingerPlacement[]): boolean {
+  const highest = placements[placements.length - 1];
+  return (
+    isAtFullReach(placements) && highest.firstCourse < placements[0].firstCourse
+  );
+}
+
+/** The ring and little fingers far apart on either side of the others, as in x31013. */
+function hasStraddle(placements: FingerPlacement[]): boolean {
+  const [index, , ring, little] = placements;
+  return (
+    little !== undefined &&
+    ring.fret - index.fret >= MIN_STRADDLE_FRETS &&
+    little.firstCourse - ring.firstCourse >= MIN_STRADDLE_DISTANCE
   );
 }
 
@@ -102,7 +129,9 @@ export function computeFingeringCost(placements: FingerPlacement[]): number {
     placements.filter(isBarre).length * SHAPE_COSTS.barre +
     measureStretch(placements) * SHAPE_COSTS.stretch +
     computeSplitCost(placements) +
-    (hasCrossNeckReach(placements) ? SHAPE_COSTS.crossNeckReach : 0)
+    (hasCrossNeckReach(placements) ? SHAPE_COSTS.crossNeckReach : 0) +
+    (hasBassSideReach(placements) ? SHAPE_COSTS.bassSideReach : 0) +
+    (hasStraddle(placements) ? SHAPE_COSTS.straddle : 0)
   );
 }
 
