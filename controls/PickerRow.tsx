@@ -24,5 +24,5 @@ export function PickerRow({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   // The arrow icon has its own padding, which the negative margin cancels.
   row: { rowGap: 0, columnGap: spacing.md, marginRight: -spacing.sm },
-  picker: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
+  picker: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
 });

@@ -6,7 +6,7 @@ import {
   midiToFrequency,
   SEMITONES_PER_OCTAVE,
 } from '../theory/pitch';
-import type { TuningLayout } from '../theory/tuning';
+import { getStartFret, type TuningLayout } from '../theory/tuning';
 import { roundCents } from './cents';
 import type { IntonationOffsets } from './intonationCheck';
 import type { Tuning } from './tuning';
@@ -31,6 +31,8 @@ export interface CoachState extends IntonationOffsets {
   pendingIndexes: readonly number[];
   /** The current string's open note; null until it is measured. */
   currentOpenCents: number | null;
+  /** The string that was measured most recently. */
+  lastMeasuredIndex: number | null;
   /** Why the latest pluck was ignored. */
   rejection: PluckRejection | null;
 }
@@ -51,12 +53,10 @@ export function listCheckedStrings({
 
 /** The fret that sounds the octave: 12, or 17 on a banjo's short string. */
 export function getOctaveFret(
-  { shortString }: TuningLayout,
+  tuning: TuningLayout,
   stringIndex: number,
 ): number {
-  const nutFret =
-    shortString?.stringIndex === stringIndex ? shortString.startFret : 0;
-  return nutFret + SEMITONES_PER_OCTAVE;
+  return getStartFret(tuning, stringIndex) + SEMITONES_PER_OCTAVE;
 }
 
 export function createCoachState(setup: CoachSetup): CoachState {
@@ -67,6 +67,7 @@ export function createCoachState(setup: CoachSetup): CoachState {
     fret12Cents: emptyCents,
     pendingIndexes: listCheckedStrings(setup.tuning),
     currentOpenCents: null,
+    lastMeasuredIndex: null,
     rejection: null,
   };
 }
@@ -101,6 +102,7 @@ function completeString(state: CoachState, fret12Cents: number): CoachState {
   const [stringIndex] = state.pendingIndexes;
   return advanceString({
     ...state,
+    lastMeasuredIndex: stringIndex,
     openCents: state.openCents.map((cents, index) =>
       index === stringIndex ? state.currentOpenCents : cents,
     ),

@@ -1,10 +1,15 @@
-import { formatOffset } from '../text/formatCents';
+import { formatOffset, formatSignedCents } from '../text/formatCents';
 import { formatCount } from '../text/formatNumber';
+import { capitalizeFirst } from '../text/formatText';
 import { formatStringNames } from '../text/stringNames';
 import { formatNote, noteToMidi, type Accidentals } from '../theory/notes';
 import { SEMITONES_PER_OCTAVE } from '../theory/pitch';
 import { isInTune } from './cents';
-import { evaluateIntonation, type IntonationOffsets } from './intonationCheck';
+import {
+  evaluateIntonation,
+  VERDICT_LABELS,
+  type IntonationOffsets,
+} from './intonationCheck';
 import { getOctaveFret, hasResults, type CoachState } from './intonationCoach';
 
 /** Formats as "2 saddles to move" or "6 strings in tune". */
@@ -16,6 +21,32 @@ export function summarizeIntonation(offsets: IntonationOffsets): string {
   return faultCount > 0
     ? `${formatCount(faultCount, 'saddle')} to move`
     : `${formatCount(results.length, 'string')} in tune`;
+}
+
+function formatStringName(
+  { setup }: CoachState,
+  stringIndex: number,
+  accidentals: Accidentals,
+): string {
+  const midis = setup.tuning.notes.map(noteToMidi);
+  return formatStringNames(midis, accidentals)[stringIndex];
+}
+
+/** The prompt repeats the latest result, because its row may be scrolled out of view. */
+function formatLastResult(
+  state: CoachState,
+  accidentals: Accidentals,
+): string | null {
+  const stringIndex = state.lastMeasuredIndex;
+  if (stringIndex === null) {
+    return null;
+  }
+  const name = formatStringName(state, stringIndex, accidentals);
+  const result = evaluateIntonation(state)[stringIndex];
+  return (
+    result &&
+    `${capitalizeFirst(name)}: ${VERDICT_LABELS[result.verdict].toLowerCase()}, ${formatSignedCents(result.differenceCents)}`
+  );
 }
 
 function getStepDetail(
@@ -33,9 +64,10 @@ function getStepDetail(
     return `That was ${formatNote(rejection.midi, accidentals)}. Listening for ${formatNote(expectedMidi, accidentals)}.`;
   }
   if (currentOpenCents === null) {
-    return setup.tuning.hasPairedCourses
+    const instruction = setup.tuning.hasPairedCourses
       ? 'Mute its partner and let it ring.'
       : 'Let it ring for a second.';
+    return formatLastResult(state, accidentals) ?? instruction;
   }
   return isInTune(currentOpenCents)
     ? 'Fret it with your usual pressure.'
@@ -57,14 +89,14 @@ export function getCoachPrompt(state: CoachState, accidentals: Accidentals) {
         };
   }
   const { tuning } = state.setup;
-  const midis = tuning.notes.map(noteToMidi);
-  const name = formatStringNames(midis, accidentals)[stringIndex];
+  const openMidi = noteToMidi(tuning.notes[stringIndex]);
+  const name = formatStringName(state, stringIndex, accidentals);
   const position =
     state.currentOpenCents === null
       ? 'open'
       : `at fret ${getOctaveFret(tuning, stringIndex)}`;
   return {
     title: `Play ${name} ${position}`,
-    detail: getStepDetail(state, midis[stringIndex], accidentals),
+    detail: getStepDetail(state, openMidi, accidentals),
   };
 }

@@ -13,7 +13,7 @@ const MAX_DRIFT_CENTS = 100;
 // At this ratio of signed to absolute mean, three quarters of the drift is in one direction.
 const MIN_DIRECTION_RATIO = 0.5;
 
-export interface StringDrift {
+interface StringDrift {
   stringIndex: number;
   /** Such as "low E", in the tuning of the latest reading. */
   stringName: string;

@@ -1,5 +1,5 @@
 import { noteToMidi } from './notes';
-import type { TuningLayout } from './tuning';
+import { getStartFret, type TuningLayout } from './tuning';
 
 export const MAX_FRET = 15;
 
@@ -24,17 +24,16 @@ export interface NeckNote {
 }
 
 export function getCourses(tuning: TuningLayout): Course[] {
-  const { notes, hasPairedCourses, shortString } = tuning;
+  const { notes, hasPairedCourses } = tuning;
   const courses: Course[] = [];
   notes.forEach((note, stringIndex) => {
-    const isShort = shortString?.stringIndex === stringIndex;
     const isPairStart = (notes.length - stringIndex) % 2 === 0;
     if (!hasPairedCourses || isPairStart || stringIndex === 0) {
       courses.push([]);
     }
     courses[courses.length - 1].push({
       openMidi: noteToMidi(note),
-      nutFret: isShort ? shortString.startFret : 0,
+      nutFret: getStartFret(tuning, stringIndex),
     });
   });
   return courses;

@@ -7,3 +7,11 @@ export interface TuningLayout {
   shortString: { stringIndex: number; startFret: number } | null;
   isFretless: boolean;
 }
+
+/** The fret at which a string starts: 0, except on a short string. */
+export function getStartFret(
+  { shortString }: Pick<TuningLayout, 'shortString'>,
+  stringIndex: number,
+): number {
+  return shortString?.stringIndex === stringIndex ? shortString.startFret : 0;
+}

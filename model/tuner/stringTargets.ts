@@ -2,7 +2,7 @@ import { findSeparableStrings } from '../../audio/tuner/separability';
 import { formatStringNames } from '../../text/stringNames';
 import { formatNote, noteToMidi } from '../../theory/notes';
 import { midiToFrequency } from '../../theory/pitch';
-import type { TuningLayout } from '../../theory/tuning';
+import { getStartFret, type TuningLayout } from '../../theory/tuning';
 import type { Settings } from '../settings';
 
 export interface StringTarget {
@@ -17,19 +17,19 @@ export interface StringTarget {
 }
 
 export function createStringTargets(
-  { notes, shortString }: Pick<TuningLayout, 'notes' | 'shortString'>,
+  tuning: Pick<TuningLayout, 'notes' | 'shortString'>,
   {
     a4Hz,
     capoFret,
     accidentals,
   }: Pick<Settings, 'a4Hz' | 'capoFret' | 'accidentals'>,
 ): StringTarget[] {
-  const midis = notes.map((note, stringIndex) => {
-    // A capo does not touch a short string that starts further up the neck.
-    const nutFret =
-      shortString?.stringIndex === stringIndex ? shortString.startFret : 0;
-    return noteToMidi(note) + Math.max(0, capoFret - nutFret);
-  });
+  // A capo does not touch a short string that starts further up the neck.
+  const midis = tuning.notes.map(
+    (note, stringIndex) =>
+      noteToMidi(note) +
+      Math.max(0, capoFret - getStartFret(tuning, stringIndex)),
+  );
   const frequenciesHz = midis.map(midi => midiToFrequency(midi, a4Hz));
   const names = formatStringNames(midis, accidentals);
   return findSeparableStrings(frequenciesHz).map((isSeparable, index) => ({

@@ -15,7 +15,7 @@ export function hasSettledString({ settledCents }: TunerState): boolean {
   return settledCents.some(cents => cents !== null);
 }
 
-export function areAllStringsInTune({ settledCents }: TunerState): boolean {
+function areAllStringsInTune({ settledCents }: TunerState): boolean {
   return settledCents.every(cents => cents !== null && isInTune(cents));
 }
 

@@ -2,7 +2,7 @@ import { useSaveInstrument } from '../../contexts/queries/instruments';
 import { useDraft } from '../../contexts/useDraft';
 import { FormDialog } from '../../controls/FormDialog';
 import { InstrumentFields } from '../../controls/InstrumentFields';
-import { Notice } from '../../controls/Notice';
+import { WriteErrorNotice } from '../../controls/WriteErrorNotice';
 import {
   buildInstrument,
   createInstrumentForm,
@@ -43,10 +43,9 @@ export function FirstInstrumentDialog({
       onDismiss={onCancel}
     >
       {saveInstrument.isError && (
-        <Notice
-          type="error"
+        <WriteErrorNotice
           title="That wasn’t saved"
-          message="Check that the phone has free space, then try again."
+          error={saveInstrument.error}
         />
       )}
       <InstrumentFields draft={draft} />

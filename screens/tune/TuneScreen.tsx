@@ -2,11 +2,11 @@ import { usePlayback } from '../../contexts/usePlayback';
 import { IconButton } from '../../controls/IconButton';
 import { MicrophoneNotice } from '../../controls/MicrophoneNotice';
 import { Screen } from '../../controls/Screen';
+import { SelectionRow } from '../../controls/SelectionRow';
 import type { ScreenProps } from '../../routes';
 import { CapoPicker } from './tuner/CapoPicker';
 import { TunerContext } from './tuner/tunerContext';
 import { TunerFooter } from './tuner/TunerFooter';
-import { TunerPickers } from './tuner/TunerPickers';
 import { TunerView } from './tuner/TunerView';
 import { useTunerMicrophone } from './tuner/useTunerMicrophone';
 import { useTunerStore } from './tuner/useTunerStore';
@@ -34,14 +34,14 @@ export default function TuneScreen({ navigation }: ScreenProps<'Tune'>) {
             />
           </>
         }
-        panel={<TunerPickers />}
+        panel={<SelectionRow />}
         footer={<TunerFooter playback={playback} />}
       >
         <MicrophoneNotice
           microphone={microphone}
           purpose="The tuner needs the microphone to hear your strings. The sound is never recorded or sent anywhere."
         />
-        <TunerView />
+        <TunerView hasPrompt={microphone.status !== 'denied'} />
       </Screen>
     </TunerContext>
   );

@@ -189,6 +189,12 @@ describe('microphone', () => {
     expect(services.audioSource.isCapturing()).toBe(false);
   });
 
+  test('a denied permission hides the prompt', async () => {
+    const permissions = createFakePermissions('blocked');
+    await renderApp({ services: { permissions } });
+    expect(screen.queryByText('Strum the open strings')).toBeNull();
+  });
+
   test('a denied permission links to the system settings', async () => {
     const permissions = createFakePermissions('blocked');
     await renderApp({ services: { permissions } });

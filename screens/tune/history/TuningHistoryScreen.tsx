@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTuningReadingPages } from '../../../contexts/queries/tuningReadings';
 import { useSelection } from '../../../contexts/useSelection';
-import { Columns } from '../../../controls/Columns';
 import { EmptyState } from '../../../controls/EmptyState';
+import { PickerRow } from '../../../controls/PickerRow';
 import { PickerTrigger } from '../../../controls/PickerTrigger';
 import { RecordList } from '../../../controls/RecordList';
 import { Screen } from '../../../controls/Screen';
@@ -54,7 +54,7 @@ export default function TuningHistoryScreen() {
       title="Tuning history"
       isScrollable={!instrument}
       panel={
-        <Columns>
+        <PickerRow>
           <InstrumentPicker />
           <PickerTrigger
             icon="calendar-range"
@@ -63,7 +63,7 @@ export default function TuningHistoryScreen() {
             value={range}
             onChange={setRange}
           />
-        </Columns>
+        </PickerRow>
       }
     >
       {instrument ? (

@@ -1,11 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Columns } from '../../../controls/Columns';
 import { Icon } from '../../../controls/Icon';
 import { Row } from '../../../controls/Row';
-import {
-  InstrumentPicker,
-  TuningPicker,
-} from '../../../controls/SelectionPickers';
+import { SelectionRow } from '../../../controls/SelectionRow';
 import { Text } from '../../../controls/Text';
 import { sizes } from '../../../theme';
 
@@ -31,12 +27,7 @@ export function CoachPanel({
       </Row>
     );
   }
-  return (
-    <Columns>
-      <InstrumentPicker />
-      <TuningPicker />
-    </Columns>
-  );
+  return <SelectionRow />;
 }
 
 const styles = StyleSheet.create({

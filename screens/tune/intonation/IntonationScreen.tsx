@@ -67,7 +67,8 @@ export default function IntonationScreen({
         <Columns>
           <Button
             icon="skip-next-outline"
-            label="Skip string"
+            label="Skip"
+            aria-label="Skip string"
             disabled={state.pendingIndexes.length === 0}
             onPress={skipString}
           />
@@ -94,7 +95,7 @@ export default function IntonationScreen({
         />
       ) : (
         <>
-          <CoachStep state={state} />
+          {microphone.status !== 'denied' && <CoachStep state={state} />}
           <CoachStrings state={state} onSelect={selectString} />
         </>
       )}

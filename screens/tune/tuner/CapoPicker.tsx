@@ -24,5 +24,5 @@ export function CapoPicker() {
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: 0, maxWidth: 124 },
+  picker: { maxWidth: 124 },
 });

@@ -81,7 +81,9 @@ function PitchFigures({ isStacked }: { isStacked: boolean }) {
 export function PitchReadout({ isCompact }: { isCompact: boolean }) {
   return (
     <View style={[styles.readout, isCompact && styles.compactReadout]}>
-      <NoteName />
+      <View style={isCompact && styles.compactNote}>
+        <NoteName />
+      </View>
       <PitchFigures isStacked={isCompact} />
     </View>
   );
@@ -90,6 +92,8 @@ export function PitchReadout({ isCompact }: { isCompact: boolean }) {
 const styles = StyleSheet.create({
   readout: { alignItems: 'center' },
   compactReadout: { flexDirection: 'row', justifyContent: 'space-between' },
+  // Cancels the line spacing of the display font.
+  compactNote: { marginVertical: -spacing.md },
   note: { flexDirection: 'row', alignItems: 'baseline' },
   inlineFigures: {
     flexDirection: 'row',

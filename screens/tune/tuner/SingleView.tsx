@@ -1,4 +1,5 @@
 import { Text } from '../../../controls/Text';
+import { useIsCompactHeight } from '../../../controls/useIsCompactHeight';
 import { PitchReadout } from './PitchReadout';
 import { PitchTrace } from './PitchTrace';
 import { StringButton } from './StringButton';
@@ -7,7 +8,8 @@ import { Strobe } from './Strobe';
 import { useTunerValue } from './tunerContext';
 import { TunerPrompt } from './TunerPrompt';
 
-export function SingleView({ isCompact }: { isCompact: boolean }) {
+export function SingleView({ hasPrompt }: { hasPrompt: boolean }) {
+  const isCompact = useIsCompactHeight();
   const lockedName = useTunerValue(({ targets, lockedIndex }) =>
     lockedIndex === null ? null : targets[lockedIndex].name,
   );
@@ -15,7 +17,7 @@ export function SingleView({ isCompact }: { isCompact: boolean }) {
     <>
       <PitchReadout isCompact={isCompact} />
       <Strobe rowHeight={isCompact ? 10 : 26} />
-      <TunerPrompt />
+      {hasPrompt && <TunerPrompt />}
       <PitchTrace />
       <StringGrid Cell={StringButton} />
       <Text variant="caption" color="dim" align="center">

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../controls/Text';
+import { useIsCompactHeight } from '../../../controls/useIsCompactHeight';
 import { capitalizeFirst, formatList } from '../../../text/formatText';
 import { StringGrid } from './StringGrid';
 import { StringMeter } from './StringMeter';
@@ -7,7 +8,8 @@ import { Strobe } from './Strobe';
 import { useTunerValue } from './tunerContext';
 import { TunerPrompt } from './TunerPrompt';
 
-export function StrumView({ isCompact }: { isCompact: boolean }) {
+export function StrumView({ hasPrompt }: { hasPrompt: boolean }) {
+  const isCompact = useIsCompactHeight();
   const targets = useTunerValue(state => state.targets);
   const inseparableNames = new Set(
     targets.filter(target => !target.isSeparable).map(target => target.name),
@@ -15,7 +17,7 @@ export function StrumView({ isCompact }: { isCompact: boolean }) {
   return (
     <>
       <Strobe rowHeight={isCompact ? 8 : 15} />
-      <TunerPrompt />
+      {hasPrompt && <TunerPrompt />}
       <StringGrid Cell={StringMeter} style={styles.meters} />
       {inseparableNames.size > 0 && (
         <Text variant="caption" color="dim" align="center">

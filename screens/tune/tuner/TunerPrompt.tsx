@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Text } from '../../../controls/Text';
 import { getTunerPrompt } from '../../../model/tuner/tunerPrompt';
 import { useTunerValue } from './tunerContext';
@@ -9,12 +10,10 @@ export function TunerPrompt() {
     ({ pitch, strumStatus }) => pitch?.isLive || strumStatus === 'measuring',
   );
   return (
-    <Text
-      variant="heading"
-      align="center"
-      aria-live={isMeasuring ? 'off' : 'polite'}
-    >
-      {prompt}
-    </Text>
+    <View aria-live={isMeasuring ? 'off' : 'polite'}>
+      <Text variant="heading" align="center">
+        {prompt}
+      </Text>
+    </View>
   );
 }

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../../controls/SegmentedControl';
+import { useIsCompactHeight } from '../../../controls/useIsCompactHeight';
 import { spacing } from '../../../theme';
 import { SingleView } from './SingleView';
 import { StrumView } from './StrumView';
@@ -10,12 +11,10 @@ const MODE_OPTIONS = [
   { value: 'single', label: 'Single' },
 ] as const;
 
-const MAX_COMPACT_HEIGHT = 740;
-
-export function TunerView() {
+export function TunerView({ hasPrompt }: { hasPrompt: boolean }) {
   const tuner = useTuner();
   const mode = useTunerValue(state => state.mode);
-  const isCompact = useWindowDimensions().height <= MAX_COMPACT_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const ModeView = mode === 'strum' ? StrumView : SingleView;
   return (
     <View style={[styles.view, isCompact && styles.compactView]}>
@@ -25,7 +24,7 @@ export function TunerView() {
         value={mode}
         onChange={value => tuner.selectMode(value)}
       />
-      <ModeView isCompact={isCompact} />
+      <ModeView hasPrompt={hasPrompt} />
     </View>
   );
 }

@@ -77,6 +77,12 @@ describe('coach', () => {
     expect(measured.pendingIndexes).toEqual([1, 2, 3, 4, 5]);
   });
 
+  test('the next prompt includes the latest verdict', () => {
+    expect(getCoachPrompt(measured, 'sharps').detail).toBe(
+      'Low E: saddle back, +8.0 cents',
+    );
+  });
+
   test.each(['A2', 'F2', 'E3', 'E4'])('rejects %s as the open low E', note => {
     expect(playNotes(createState(), [note, 0])).toMatchObject({
       currentOpenCents: null,
