@@ -50,6 +50,13 @@ test('changing the key resets to the first shape', async () => {
   );
 });
 
+test('the scale type follows the chord type', async () => {
+  await openFretboard();
+  await selectOption('Chord type', 'Minor 7');
+  await pressButton('Scales', 'radio');
+  expect(getDiagram()).toHaveAccessibleName(/^C minor pentatonic, Whole neck/);
+});
+
 test('the label mode switches dots to intervals', async () => {
   await openFretboard();
   await selectOption('Chord type', 'Dominant 7');

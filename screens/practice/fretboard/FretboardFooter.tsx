@@ -35,7 +35,6 @@ export function FretboardFooter({
   return (
     <Columns>
       <PickerTrigger
-        icon="numeric-1-circle-outline"
         label="Dots show"
         options={page.isWholeNeck ? WHOLE_NECK_OPTIONS : ALL_OPTIONS}
         value={labelMode}

@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Columns } from '../../../controls/Columns';
 import { PickerTrigger } from '../../../controls/PickerTrigger';
 import { Row } from '../../../controls/Row';
-import {
-  InstrumentPicker,
-  TuningPicker,
-} from '../../../controls/SelectionPickers';
+import { capitalizeFirst } from '../../../text/formatText';
+import { spacing } from '../../../theme';
 import { CHORD_TYPES, type ChordType } from '../../../theory/chords';
 import { formatPitchClass } from '../../../theory/notes';
 import { PITCH_CLASSES } from '../../../theory/pitch';
@@ -45,7 +42,7 @@ const CHORD_OPTIONS = CHORD_TYPES.map(value => ({
 }));
 const SCALE_OPTIONS = SCALE_TYPES.map(value => ({
   value,
-  label: value[0].toUpperCase() + value.slice(1),
+  label: capitalizeFirst(value),
 }));
 
 interface FretboardPickersProps {
@@ -60,46 +57,42 @@ export function FretboardPickers({
   onChange,
 }: FretboardPickersProps) {
   return (
-    <>
-      <Columns>
-        <InstrumentPicker />
-        <TuningPicker />
-      </Columns>
-      <Row>
-        <PickerTrigger
-          icon="music-clef-treble"
-          label="Key"
-          style={styles.keyPicker}
-          options={KEY_OPTIONS}
-          value={query.root}
-          displayText={rootName}
-          onChange={root => onChange({ root })}
-        />
-        <View style={styles.typePicker}>
-          {query.kind === 'chord' ? (
-            <PickerTrigger
-              icon="music-note"
-              label="Chord type"
-              options={CHORD_OPTIONS}
-              value={query.chordType}
-              onChange={chordType => onChange({ chordType })}
-            />
-          ) : (
-            <PickerTrigger
-              icon="music-note"
-              label="Scale type"
-              options={SCALE_OPTIONS}
-              value={query.scaleType}
-              onChange={scaleType => onChange({ scaleType })}
-            />
-          )}
-        </View>
-      </Row>
-    </>
+    <Row style={styles.row}>
+      <PickerTrigger
+        icon="music-clef-treble"
+        label="Key"
+        style={styles.keyPicker}
+        options={KEY_OPTIONS}
+        value={query.root}
+        displayText={rootName}
+        onChange={root => onChange({ root })}
+      />
+      <View style={styles.typePicker}>
+        {query.kind === 'chord' ? (
+          <PickerTrigger
+            icon="music-note"
+            label="Chord type"
+            options={CHORD_OPTIONS}
+            value={query.chordType}
+            onChange={chordType => onChange({ chordType })}
+          />
+        ) : (
+          <PickerTrigger
+            icon="music-note"
+            label="Scale type"
+            options={SCALE_OPTIONS}
+            value={query.scaleType}
+            onChange={scaleType => onChange({ scaleType })}
+          />
+        )}
+      </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  // Aligns the last arrow with that of a PickerRow.
+  row: { marginRight: -spacing.sm },
   keyPicker: { minWidth: 88 },
   typePicker: { flex: 1 },
 });

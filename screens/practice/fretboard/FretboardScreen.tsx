@@ -1,22 +1,22 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelection } from '../../../contexts/useSelection';
 import { EmptyState } from '../../../controls/EmptyState';
 import type { DotLabelMode } from '../../../controls/neck/neckContent';
-import { Row } from '../../../controls/Row';
 import { Screen } from '../../../controls/Screen';
 import { SegmentedControl } from '../../../controls/SegmentedControl';
-import { Text } from '../../../controls/Text';
+import { SelectionRow } from '../../../controls/SelectionRow';
+import { useIsCompactHeight } from '../../../controls/useIsCompactHeight';
 import type { ScreenProps } from '../../../routes';
-import { spacing } from '../../../theme';
 import { FretboardFooter } from './FretboardFooter';
+import { FretboardHeading } from './FretboardHeading';
 import { FretboardPickers } from './FretboardPickers';
 import { PageDiagrams } from './PageDiagrams';
 import { PageSelector } from './PageSelector';
 import { useFretboard } from './useFretboard';
 
 const HELP =
-  'Shapes and positions are worked out for the tuning above, easiest shape first. Squares are roots, hollow marks are open strings, × is a string to leave out and a bar is a barre. Fingers run from 1 (index) to 4 (little finger).';
+  'Shapes and positions are worked out for your tuning, easiest shape first. Squares are roots, hollow marks are open strings, × is a string to leave out and a bar is a barre. Fingers run from 1 (index) to 4 (little finger).';
 
 const KIND_OPTIONS = [
   { value: 'chord', label: 'Chords' },
@@ -34,16 +34,24 @@ export default function FretboardScreen({ route }: ScreenProps<'Fretboard'>) {
     page?.isWholeNeck && preferredLabelMode === 'finger'
       ? 'note'
       : preferredLabelMode;
+  // On a short screen, the heading and the tuning follow the diagram, so that it needs no scrolling.
+  const isCompact = useIsCompactHeight();
+  const heading = (
+    <FretboardHeading title={page?.title ?? title} tones={tones} />
+  );
   return (
     <Screen
       title="Fretboard"
       help={HELP}
       panel={
-        <FretboardPickers
-          query={query}
-          rootName={tones[0].name}
-          onChange={updateQuery}
-        />
+        <>
+          {!isCompact && <SelectionRow />}
+          <FretboardPickers
+            query={query}
+            rootName={tones[0].name}
+            onChange={updateQuery}
+          />
+        </>
       }
       footer={
         page && (
@@ -61,21 +69,12 @@ export default function FretboardScreen({ route }: ScreenProps<'Fretboard'>) {
         value={query.kind}
         onChange={kind => updateQuery({ kind })}
       />
-      <View>
-        <Row wrap style={styles.title}>
-          <Text role="heading" variant="figure" align="center">
-            {page?.title ?? title}
-          </Text>
-          <Text color="dim" align="center">
-            {tones.map(tone => tone.name).join(' ')}
-          </Text>
-        </Row>
-        {page && (
-          <PageSelector pages={pages} page={page} onSelect={selectPage} />
-        )}
-      </View>
       {page ? (
-        <PageDiagrams page={page} labelMode={labelMode} />
+        <View>
+          {!isCompact && heading}
+          <PageSelector pages={pages} page={page} onSelect={selectPage} />
+          <PageDiagrams page={page} labelMode={labelMode} />
+        </View>
       ) : (
         <EmptyState
           icon="hand-back-left-off-outline"
@@ -83,15 +82,12 @@ export default function FretboardScreen({ route }: ScreenProps<'Fretboard'>) {
           message={`One hand can’t reach ${title} in this tuning. Try another type or tuning.`}
         />
       )}
+      {isCompact && (
+        <>
+          {heading}
+          <SelectionRow />
+        </>
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  title: {
-    justifyContent: 'center',
-    alignItems: 'baseline',
-    columnGap: spacing.lg,
-    rowGap: 0,
-  },
-});

@@ -1,7 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import type { DotLabelMode } from '../../../controls/neck/neckContent';
 import { NeckDiagram } from '../../../controls/NeckDiagram';
 import { NeckOverview } from '../../../controls/NeckOverview';
 import { Text } from '../../../controls/Text';
+import { spacing } from '../../../theme';
 import { MAX_FRET } from '../../../theory/courses';
 import type { FretboardPage } from './fretboardPages';
 
@@ -15,7 +17,7 @@ interface PageDiagramsProps {
 export function PageDiagrams({ page, labelMode }: PageDiagramsProps) {
   const { title, label, content, isWholeNeck } = page;
   return (
-    <>
+    <View style={styles.diagrams}>
       <NeckDiagram
         title={`${title}, ${label}`}
         content={content}
@@ -28,6 +30,10 @@ export function PageDiagrams({ page, labelMode }: PageDiagramsProps) {
           No frets here: stop each note on the dashed line just past its dot.
         </Text>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  diagrams: { gap: spacing.md },
+});

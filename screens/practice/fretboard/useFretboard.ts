@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useSettings } from '../../../contexts/settings';
 import type { RouteParams } from '../../../routes';
 import type { ChordType } from '../../../theory/chords';
-import type { ScaleType } from '../../../theory/scales';
+import { findScalesForChord, type ScaleType } from '../../../theory/scales';
 import type { TuningLayout } from '../../../theory/tuning';
 import {
   createChordPages,
@@ -27,6 +27,25 @@ const DEFAULT_QUERY: FretboardQuery = {
   scaleType: 'major',
 };
 
+/** Keeps `scaleType` if it fits the chord, and otherwise selects the best fit. */
+function fitScaleToChord(query: FretboardQuery): FretboardQuery {
+  const scales = findScalesForChord({
+    root: query.root,
+    type: query.chordType,
+  });
+  return scales.some(scale => scale.type === query.scaleType)
+    ? query
+    : { ...query, scaleType: scales[0].type };
+}
+
+function applyChanges(
+  query: FretboardQuery,
+  changes: Partial<FretboardQuery>,
+): FretboardQuery {
+  const nextQuery = { ...query, bass: undefined, ...changes };
+  return changes.chordType ? fitScaleToChord(nextQuery) : nextQuery;
+}
+
 function createQuery(params: RouteParams['Fretboard']): FretboardQuery {
   if (!params) {
     return DEFAULT_QUERY;
@@ -36,7 +55,7 @@ function createQuery(params: RouteParams['Fretboard']): FretboardQuery {
     return { ...DEFAULT_QUERY, kind: 'scale', root, scaleType: type };
   }
   const { root, type, bass } = params.chord;
-  return { ...DEFAULT_QUERY, root, chordType: type, bass };
+  return fitScaleToChord({ ...DEFAULT_QUERY, root, chordType: type, bass });
 }
 
 export function useFretboard(
@@ -58,10 +77,7 @@ export function useFretboard(
   return {
     query,
     updateQuery: (changes: Partial<FretboardQuery>) =>
-      setEdit({
-        initialQuery,
-        query: { ...query, bass: undefined, ...changes },
-      }),
+      setEdit({ initialQuery, query: applyChanges(query, changes) }),
     title,
     tones,
     pages,
