@@ -162,7 +162,7 @@ describe('after a take', () => {
     await playTake(ON_SPEAKER);
     writeSpy.mockRestore();
 
-    await pressButton('Save again');
+    await pressButton('Try again');
 
     expect(await database.lockInSessions.count()).toBe(1);
   });
@@ -281,5 +281,16 @@ describe('before a take', () => {
     await selectOption('Tempo', '260 BPM');
 
     expect(screen.getByLabelText('Subdivision')).toHaveTextContent(/Quarters/);
+  });
+
+  test('a take dismisses the notice about the fallback', async () => {
+    const { playTake } = await openLockIn({
+      settings: { subdivision: 'paradiddle' },
+    });
+    expect(screen.getByText('Too fast for Paradiddle')).toBeOnTheScreen();
+
+    await playTake(ON_SPEAKER);
+
+    expect(screen.queryByText('Too fast for Paradiddle')).toBeNull();
   });
 });

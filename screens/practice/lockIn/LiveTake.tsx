@@ -6,7 +6,7 @@ import { formatSigned, NO_VALUE } from '../../../text/formatNumber';
 import { formatOffsetDirection, formatPocketCount } from '../../../text/lockIn';
 import { spacing, type ColorName } from '../../../theme';
 import { OffsetDots } from './OffsetDots';
-import { getOffsetColor } from './takeAppearance';
+import { getHitColor } from './takeAppearance';
 
 interface Readout {
   title: string;
@@ -46,7 +46,7 @@ function buildReadout(
     caption: isInPocket(offsetMs)
       ? 'ms · in the pocket'
       : `ms ${formatOffsetDirection(offsetMs)}`,
-    color: getOffsetColor(offsetMs),
+    color: getHitColor(offsetMs),
   };
 }
 
@@ -89,5 +89,5 @@ export function LiveTake({ state, barCount }: LiveTakeProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
 });

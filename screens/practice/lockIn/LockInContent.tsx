@@ -43,7 +43,7 @@ export function LockInContent({ lockIn, barCount }: LockInContentProps) {
         <TakeSummary
           session={state.session}
           delaySource={state.delaySource}
-          hasSaveFailed={lockIn.hasSaveFailed}
+          saveError={lockIn.saveError}
           onRetrySave={() => lockIn.saveSession(state.session)}
         />
       );

@@ -10,7 +10,7 @@ import {
 } from '../../../model/lockInSettings';
 import type { ScreenProps } from '../../../routes';
 import { formatTakeSubdivision } from '../../../text/lockIn';
-import { LengthField } from './LengthField';
+import { LengthPicker } from './LengthPicker';
 import { LockInContent } from './LockInContent';
 import { TakePickers } from './TakePickers';
 import { useLockIn } from './useLockIn';
@@ -31,6 +31,12 @@ export default function LockInScreen({ navigation }: ScreenProps<'LockIn'>) {
 
   function changeSettings(changes: Partial<LockInSettings>) {
     updateSettings({ lockIn: { ...storedSettings, ...changes } });
+  }
+
+  function startTake() {
+    // Stores a fallback subdivision, which dismisses the notice about it.
+    changeSettings(settings);
+    lockIn.startTake(settings);
   }
 
   const panel = (
@@ -54,7 +60,7 @@ export default function LockInScreen({ navigation }: ScreenProps<'LockIn'>) {
         icon="play"
         label={hasResult ? 'Play again' : 'Start'}
         disabled={microphone.status !== 'listening'}
-        onPress={() => lockIn.startTake(settings)}
+        onPress={startTake}
       />
     </Columns>
   );
@@ -74,7 +80,7 @@ export default function LockInScreen({ navigation }: ScreenProps<'LockIn'>) {
       )}
       <LockInContent lockIn={lockIn} barCount={settings.barCount} />
       {(state.phase === 'idle' || hasResult) && (
-        <LengthField
+        <LengthPicker
           barCount={settings.barCount}
           onChange={barCount => changeSettings({ barCount })}
         />

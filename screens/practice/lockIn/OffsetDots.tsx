@@ -1,18 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../../contexts/theme';
+import { useIsCompactHeight } from '../../../controls/useIsCompactHeight';
 import { spacing } from '../../../theme';
 import { computeScalePosition, OffsetScale } from './OffsetScale';
-import { getOffsetColor } from './takeAppearance';
+import { getHitColor } from './takeAppearance';
 
 const DOT_COUNT = 8;
+const COMPACT_DOT_COUNT = 4;
 /** At the end of the scale, half of the dot fits in the screen's padding. */
 const LATEST_DOT_SIZE = 2 * spacing.lg;
 const TRAIL_DOT_SIZE = 12;
 const TRAIL_ROW_HEIGHT = 16;
-const PLOT_HEIGHT = spacing.sm + LATEST_DOT_SIZE + DOT_COUNT * TRAIL_ROW_HEIGHT;
 
-/** `age` is the number of later hits. */
-function OffsetDot({ offsetMs, age }: { offsetMs: number; age: number }) {
+interface OffsetDotProps {
+  offsetMs: number;
+  /** The number of later hits. */
+  age: number;
+  opacity: number;
+}
+
+function OffsetDot({ offsetMs, age, opacity }: OffsetDotProps) {
   const palette = usePalette();
   const size = age === 0 ? LATEST_DOT_SIZE : TRAIL_DOT_SIZE;
   const dotStyle = {
@@ -21,8 +28,8 @@ function OffsetDot({ offsetMs, age }: { offsetMs: number; age: number }) {
     left: computeScalePosition(offsetMs),
     marginLeft: -size / 2,
     top: spacing.sm + LATEST_DOT_SIZE - size + age * TRAIL_ROW_HEIGHT,
-    opacity: 1 - age / DOT_COUNT,
-    backgroundColor: palette[getOffsetColor(offsetMs)],
+    opacity,
+    backgroundColor: palette[getHitColor(offsetMs)],
   };
   return <View style={[styles.dot, dotStyle]} />;
 }
@@ -30,12 +37,19 @@ function OffsetDot({ offsetMs, age }: { offsetMs: number; age: number }) {
 /** The latest hit as a large dot, above a fading trail of earlier ones. */
 export function OffsetDots({ offsetsMs }: { offsetsMs: readonly number[] }) {
   const palette = usePalette();
-  const newestFirst = offsetsMs.slice(-DOT_COUNT).reverse();
+  const dotCount = useIsCompactHeight() ? COMPACT_DOT_COUNT : DOT_COUNT;
+  const height = LATEST_DOT_SIZE + dotCount * TRAIL_ROW_HEIGHT;
+  const newestFirst = offsetsMs.slice(-dotCount).reverse();
   return (
-    <OffsetScale label="Timing of your latest notes" height={PLOT_HEIGHT}>
+    <OffsetScale label="Timing of your latest notes" height={height}>
       <View style={[styles.centerLine, { backgroundColor: palette.line }]} />
       {newestFirst.map((offsetMs, age) => (
-        <OffsetDot key={age} offsetMs={offsetMs} age={age} />
+        <OffsetDot
+          key={age}
+          offsetMs={offsetMs}
+          age={age}
+          opacity={1 - age / dotCount}
+        />
       ))}
     </OffsetScale>
   );

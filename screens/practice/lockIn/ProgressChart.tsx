@@ -45,6 +45,7 @@ export function ProgressChart({
   return (
     <>
       <Text
+        variant="caption"
         color="dim"
         align="center"
       >{`% in the pocket, last ${takeCountText}`}</Text>

@@ -1,17 +1,12 @@
 import { listScorableSubdivisions } from '../../../audio/lockIn/takePlan';
 import { MAX_BPM, MIN_BPM } from '../../../audio/rhythm/tempo';
-import { Columns } from '../../../controls/Columns';
+import { createIntegerOptions } from '../../../controls/Option';
+import { PickerRow } from '../../../controls/PickerRow';
 import { PickerTrigger } from '../../../controls/PickerTrigger';
 import type { LockInSettings } from '../../../model/lockInSettings';
 import { formatTakeSubdivision } from '../../../text/lockIn';
 
-const BPM_OPTIONS = Array.from(
-  { length: MAX_BPM - MIN_BPM + 1 },
-  (_, index) => ({
-    value: MIN_BPM + index,
-    label: `${MIN_BPM + index} BPM`,
-  }),
-);
+const BPM_OPTIONS = createIntegerOptions(MIN_BPM, MAX_BPM, bpm => `${bpm} BPM`);
 
 interface TakePickersProps {
   settings: LockInSettings;
@@ -31,7 +26,7 @@ export function TakePickers({
     }),
   );
   return (
-    <Columns>
+    <PickerRow>
       <PickerTrigger
         label="Tempo"
         icon="metronome"
@@ -48,6 +43,6 @@ export function TakePickers({
         disabled={disabled}
         onChange={subdivision => onChange({ subdivision })}
       />
-    </Columns>
+    </PickerRow>
   );
 }

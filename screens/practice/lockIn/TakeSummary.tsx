@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import type { DelaySource } from '../../../audio/lockIn/take';
-import { Button } from '../../../controls/Button';
-import { Notice } from '../../../controls/Notice';
 import { Text } from '../../../controls/Text';
+import { useIsCompactHeight } from '../../../controls/useIsCompactHeight';
+import { WriteErrorNotice } from '../../../controls/WriteErrorNotice';
 import {
   computePocketPercent,
   type LockInSession,
@@ -12,28 +12,35 @@ import { spacing } from '../../../theme';
 import { getScoreColor } from './takeAppearance';
 import { TakeStatistics } from './TakeStatistics';
 
-const HISTOGRAM_HEIGHT = 160;
+const HISTOGRAM_HEIGHT = 144;
+const COMPACT_HISTOGRAM_HEIGHT = 80;
 
 interface TakeSummaryProps {
   session: LockInSession;
   delaySource: DelaySource;
-  hasSaveFailed: boolean;
+  /** Null unless saving `session` failed. */
+  saveError: unknown;
   onRetrySave(): void;
 }
 
 export function TakeSummary({
   session,
   delaySource,
-  hasSaveFailed,
+  saveError,
   onRetrySave,
 }: TakeSummaryProps) {
   const pocketPercent = computePocketPercent(session);
+  const histogramHeight = useIsCompactHeight()
+    ? COMPACT_HISTOGRAM_HEIGHT
+    : HISTOGRAM_HEIGHT;
   return (
     <>
-      {hasSaveFailed && (
-        <Notice type="error" title="This take isn’t saved yet">
-          <Button label="Save again" onPress={onRetrySave} />
-        </Notice>
+      {saveError !== null && (
+        <WriteErrorNotice
+          title="This take isn’t saved yet"
+          error={saveError}
+          onRetry={onRetrySave}
+        />
       )}
       <Text
         variant="display"
@@ -43,7 +50,7 @@ export function TakeSummary({
       >
         {`${pocketPercent}%`}
       </Text>
-      <TakeStatistics session={session} histogramHeight={HISTOGRAM_HEIGHT} />
+      <TakeStatistics session={session} histogramHeight={histogramHeight} />
       <Text variant="caption" color="dim" align="center">
         {DELAY_SOURCE_LABELS[delaySource]}
       </Text>

@@ -3,7 +3,7 @@ import type { ColorName } from '../../../theme';
 
 export const GOOD_POCKET_PERCENT = 75;
 
-export function getOffsetColor(offsetMs: number): ColorName {
+export function getHitColor(offsetMs: number): ColorName {
   return isInPocket(offsetMs) ? 'good' : 'caution';
 }
 

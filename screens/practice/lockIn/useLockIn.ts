@@ -20,8 +20,7 @@ function clearCalibratedState(state: LockInState): LockInState {
 export function useLockIn() {
   const { audioOutput } = useServices();
   const metronome = useMetronome();
-  const { mutate: saveSession, isError: hasSaveFailed } =
-    useSaveLockInSession();
+  const { mutate: saveSession, error: saveError } = useSaveLockInSession();
   const [state, setState] = useState(READY_STATE);
   const [trainer] = useState(
     () => new LockInTrainer(audioOutput, setState, saveSession),
@@ -39,7 +38,7 @@ export function useLockIn() {
   return {
     state,
     microphone,
-    hasSaveFailed,
+    saveError,
     saveSession,
     startTake(settings: TakeSettings) {
       metronome.stop();

@@ -1,5 +1,5 @@
 import { TAKE_BAR_COUNTS } from '../../../audio/lockIn/takePlan';
-import { PickerField } from '../../../controls/PickerField';
+import { PickerTrigger } from '../../../controls/PickerTrigger';
 import type { LockInSettings } from '../../../model/lockInSettings';
 import { formatCount } from '../../../text/formatNumber';
 
@@ -8,17 +8,19 @@ const OPTIONS = TAKE_BAR_COUNTS.map(value => ({
   label: formatCount(value, 'bar'),
 }));
 
-interface LengthFieldProps {
+interface LengthPickerProps {
   barCount: LockInSettings['barCount'];
   onChange(barCount: LockInSettings['barCount']): void;
 }
 
-export function LengthField({ barCount, onChange }: LengthFieldProps) {
+export function LengthPicker({ barCount, onChange }: LengthPickerProps) {
   return (
-    <PickerField
+    <PickerTrigger
+      icon="timer-outline"
       label="Length"
       options={OPTIONS}
       value={barCount}
+      displayText={`${formatCount(barCount, 'bar')} per take`}
       onChange={onChange}
     />
   );
