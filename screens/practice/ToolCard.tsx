@@ -24,7 +24,12 @@ export function ToolCard({ icon, title, subtitle, onPress }: ToolCardProps) {
     >
       <Row style={styles.titleRow}>
         <Icon name={icon} color="accent" size={40} />
-        <Text variant="title" style={styles.title}>
+        <Text
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
           {title}
         </Text>
         <Icon name="chevron-right" color="dim" />
@@ -43,6 +48,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: sizes.borderRadius,
   },
-  titleRow: { gap: spacing.md },
+  titleRow: { marginRight: -spacing.sm },
   title: { flex: 1 },
 });

@@ -1,24 +1,26 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { BeatEmphasis } from '../../../audio/rhythm/beatEmphasis';
 import { usePalette } from '../../../contexts/theme';
 import { Icon } from '../../../controls/Icon';
 import { Text } from '../../../controls/Text';
 import { Touchable } from '../../../controls/Touchable';
+import { useIsCompactHeight } from '../../../controls/useIsCompactHeight';
 import { sizes, spacing } from '../../../theme';
 
 const EMPHASIS_APPEARANCE = {
   accent: {
     label: 'accented',
     icon: 'greater-than',
-    minHeight: 96,
+    minHeight: '100%',
     border: 'accent',
   },
-  normal: { label: 'normal', icon: null, minHeight: 72, border: 'accent' },
-  mute: { label: 'muted', icon: 'volume-off', minHeight: 72, border: 'dim' },
+  normal: { label: 'normal', icon: null, minHeight: '75%', border: 'accent' },
+  mute: { label: 'muted', icon: 'volume-off', minHeight: '75%', border: 'dim' },
 } as const;
 
-/** More lights than this are under 44 points wide on a 320-point screen. */
-const MAX_INSET_LIGHT_COUNT = 6;
+const ROW_HEIGHT = 96;
+const COMPACT_ROW_HEIGHT = 64;
+const MIN_CELL_WIDTH = 44;
 
 interface BeatLightProps {
   beatNumber: number;
@@ -53,7 +55,7 @@ function BeatLight({
         {icon && (
           <Icon name={icon} size={20} color={isActive ? 'ground' : border} />
         )}
-        <Text variant="heading" color={isActive ? 'ground' : 'text'}>
+        <Text variant="meter" color={isActive ? 'ground' : 'text'}>
           {beatNumber}
         </Text>
       </View>
@@ -72,13 +74,11 @@ export function BeatLights({
   activeBeatIndex,
   onPressBeat,
 }: BeatLightsProps) {
+  const height = useIsCompactHeight() ? COMPACT_ROW_HEIGHT : ROW_HEIGHT;
+  const insetRowWidth = useWindowDimensions().width - 2 * spacing.md;
+  const isWide = emphases.length * MIN_CELL_WIDTH > insetRowWidth;
   return (
-    <View
-      style={[
-        styles.row,
-        emphases.length > MAX_INSET_LIGHT_COUNT && styles.wideRow,
-      ]}
-    >
+    <View style={[styles.row, { height }, isWide && styles.wideRow]}>
       {emphases.map((emphasis, beatIndex) => (
         <BeatLight
           key={beatIndex}
@@ -97,14 +97,13 @@ const styles = StyleSheet.create({
   wideRow: { marginHorizontal: -spacing.md },
   cell: {
     flex: 1,
-    height: EMPHASIS_APPEARANCE.accent.minHeight,
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.xs,
   },
   light: {
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.xs,
     borderWidth: sizes.borderWidth,
     borderRadius: sizes.borderRadius,
   },

@@ -144,5 +144,5 @@ export default function MetronomeScreen({
 
 const styles = StyleSheet.create({
   main: { flexGrow: 1, justifyContent: 'space-evenly' },
-  beats: { gap: spacing.md },
+  beats: { gap: spacing.sm },
 });

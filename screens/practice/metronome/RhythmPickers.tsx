@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { METERS } from '../../../audio/rhythm/meter';
 import { listSubdivisions } from '../../../audio/rhythm/subdivision';
-import { Columns } from '../../../controls/Columns';
+import { PickerRow } from '../../../controls/PickerRow';
 import { PickerTrigger } from '../../../controls/PickerTrigger';
 import {
   changeMeter,
@@ -22,7 +22,7 @@ function RhythmPickerRow({ settings, onChange }: RhythmPickersProps) {
     label: formatSubdivision(value, settings.meter),
   }));
   return (
-    <Columns>
+    <PickerRow>
       <PickerTrigger
         icon="music-clef-treble"
         label="Meter"
@@ -37,7 +37,7 @@ function RhythmPickerRow({ settings, onChange }: RhythmPickersProps) {
         value={settings.subdivision}
         onChange={subdivision => onChange({ ...settings, subdivision })}
       />
-    </Columns>
+    </PickerRow>
   );
 }
 

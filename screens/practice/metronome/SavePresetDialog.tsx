@@ -5,6 +5,7 @@ import { FormDialog } from '../../../controls/FormDialog';
 import { Notice } from '../../../controls/Notice';
 import { Text } from '../../../controls/Text';
 import { TextField } from '../../../controls/TextField';
+import { WriteErrorNotice } from '../../../controls/WriteErrorNotice';
 import { createId } from '../../../model/createId';
 import {
   findPresetByName,
@@ -56,10 +57,9 @@ export function SavePresetDialog({
         />
       )}
       {saveMutation.isError && (
-        <Notice
-          type="error"
+        <WriteErrorNotice
           title="The preset wasn’t saved"
-          message="Check that the phone has free space, then try again."
+          error={saveMutation.error}
         />
       )}
     </FormDialog>
