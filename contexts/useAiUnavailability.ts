@@ -17,13 +17,6 @@ export function useAiUnavailability(): AiUnavailability | null {
     connectivity.subscribe,
     connectivity.isOnline,
   );
-  if (!aiClient.isConfigured) {
-    return {
-      title: 'Not in this version',
-      advice:
-        'This version of the app has no AI server. Everything else works without one.',
-    };
-  }
   if (!aiEnabled) {
     return {
       title: 'Needs a connection',
@@ -31,10 +24,18 @@ export function useAiUnavailability(): AiUnavailability | null {
       advice: 'AI is off. Turn it on under More, then Settings.',
     };
   }
-  return isOnline
-    ? null
-    : {
-        title: 'Needs a connection',
-        advice: 'You’re offline. Connect to Wi-Fi or mobile data to ask.',
-      };
+  if (!isOnline) {
+    return {
+      title: 'Needs a connection',
+      advice: 'You’re offline. Connect to Wi-Fi or mobile data to ask.',
+    };
+  }
+  if (!aiClient.isConfigured) {
+    return {
+      title: 'Not in this version',
+      advice:
+        'This version of the app has no AI server. Everything else works without one.',
+    };
+  }
+  return null;
 }

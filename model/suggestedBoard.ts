@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseJson } from '../text/parseJson';
 import { boardSchema, MAX_PEDAL_COUNT, type Board } from './board';
 import { pedalSchema, type PedalDetails } from './pedal';
 
@@ -29,11 +30,7 @@ interface ParsedReply {
 }
 
 function parseBoard(json: string): SuggestedBoard | null {
-  try {
-    return suggestedBoardSchema.parse(JSON.parse(json));
-  } catch {
-    return null;
-  }
+  return suggestedBoardSchema.safeParse(parseJson(json)).data ?? null;
 }
 
 /** Separates an assistant reply into its prose and the first valid board that it contains. */

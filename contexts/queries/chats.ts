@@ -1,6 +1,9 @@
 import type { ChatKind } from '../../model/chatRequest';
-import { listThreadOverviews } from '../../services/database/chatQueries';
-import { usePagedQuery, useRecords, useRemoveRecord } from './records';
+import {
+  listNewestMessages,
+  listThreadOverviews,
+} from '../../services/database/chatQueries';
+import { usePagedQuery, useRemoveRecord } from './records';
 
 export function useThreadOverviews(kind: ChatKind) {
   return usePagedQuery(['chatThreads', 'overviews', kind], (database, page) =>
@@ -8,8 +11,11 @@ export function useThreadOverviews(kind: ChatKind) {
   );
 }
 
+/** Newest first. */
 export function useChatMessages(threadId: string) {
-  return useRecords('chatMessages', { where: { threadId } });
+  return usePagedQuery(['chatMessages', 'pages', threadId], (database, page) =>
+    listNewestMessages(database, threadId, page),
+  );
 }
 
 export function useRemoveThread() {

@@ -12,33 +12,41 @@ interface AiButtonProps {
   label: string;
   icon?: IconName;
   disabled?: boolean;
+  /** Splits each text over two lines, so that three buttons fit in one row. */
+  isNarrow?: boolean;
   onPress(): void;
 }
 
+const LAST_SPACE_PATTERN = / (?=\S+$)/;
+
 /** A button for an AI action. While the AI is unavailable, it says why and never calls `onPress`. */
-export function AiButton(props: AiButtonProps) {
+export function AiButton({ label, isNarrow, ...props }: AiButtonProps) {
   const palette = usePalette();
   const unavailability = useAiUnavailability();
+
+  function wrapText(text: string): string {
+    return isNarrow ? text.replace(LAST_SPACE_PATTERN, '\n') : text;
+  }
+
   if (!unavailability) {
-    return <Button {...props} />;
+    return <Button label={wrapText(label)} aria-label={label} {...props} />;
   }
   const { title, cause, advice } = unavailability;
-  const singleLineLabel = props.label.replace('\n', ' ');
   return (
     <Touchable
-      aria-label={[singleLineLabel, title, cause].filter(Boolean).join(', ')}
+      aria-label={[label, title, cause].filter(Boolean).join(', ')}
       style={[styles.unavailable, { borderColor: palette.line }]}
       onPress={() => showToast('error', advice)}
     >
       <Text variant="button" color="dim" align="center">
-        {singleLineLabel}
+        {wrapText(label)}
       </Text>
       <Text variant="caption" color="caution" align="center">
-        {title}
+        {wrapText(title)}
       </Text>
       {cause ? (
         <Text variant="caption" color="dim" align="center">
-          {cause}
+          {wrapText(cause)}
         </Text>
       ) : null}
     </Touchable>

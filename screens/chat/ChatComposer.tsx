@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAiUnavailability } from '../../contexts/useAiUnavailability';
 import { Button } from '../../controls/Button';
@@ -12,7 +11,6 @@ import {
 } from '../../model/chatRequest';
 import { formatCount } from '../../text/formatNumber';
 import { AttachmentButton } from './AttachmentButton';
-import { PhotoDialog } from './PhotoDialog';
 
 interface ChatComposerProps {
   text: string;
@@ -20,7 +18,8 @@ interface ChatComposerProps {
   canAttachPhoto: boolean;
   isBusy: boolean;
   onChangeText(text: string): void;
-  onChangePhoto(photo: ChatAttachment | null): void;
+  onChoosePhoto(): void;
+  onRemovePhoto(): void;
   onSend(): void;
 }
 
@@ -30,22 +29,17 @@ export function ChatComposer({
   canAttachPhoto,
   isBusy,
   onChangeText,
-  onChangePhoto,
+  onChoosePhoto,
+  onRemovePhoto,
   onSend,
 }: ChatComposerProps) {
   const unavailability = useAiUnavailability();
-  const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const textLength = text.trim().length;
   const lengthError =
     textLength > MAX_USER_TEXT_LENGTH
       ? `That’s ${formatCount(textLength - MAX_USER_TEXT_LENGTH, 'character')} too long for one message.`
       : undefined;
   const canSend = textLength > 0 && !lengthError && !isBusy && !unavailability;
-
-  function attachPhoto(photo: ChatAttachment) {
-    onChangePhoto(photo);
-    setIsPickingPhoto(false);
-  }
 
   return (
     <View>
@@ -71,14 +65,14 @@ export function ChatComposer({
           <IconButton
             icon="close"
             label="Remove photo"
-            onPress={() => onChangePhoto(null)}
+            onPress={onRemovePhoto}
           />
         ) : (
           canAttachPhoto && (
             <IconButton
               icon="camera-outline"
               label="Attach a photo"
-              onPress={() => setIsPickingPhoto(true)}
+              onPress={onChoosePhoto}
             />
           )
         )}
@@ -105,12 +99,6 @@ export function ChatComposer({
           {lengthError}
         </Text>
       ) : null}
-      {isPickingPhoto && (
-        <PhotoDialog
-          onAttach={attachPhoto}
-          onCancel={() => setIsPickingPhoto(false)}
-        />
-      )}
     </View>
   );
 }

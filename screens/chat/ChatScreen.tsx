@@ -13,6 +13,7 @@ import { ChatComposer } from './ChatComposer';
 import { ChatIntroduction } from './ChatIntroduction';
 import { CHAT_TEXTS, PRIVACY_HELP } from './chatTexts';
 import { MessageList } from './MessageList';
+import { PhotoChooser } from './PhotoChooser';
 import { useSummaryAttachment } from './useSummaryAttachment';
 
 export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
@@ -20,13 +21,16 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const [threadId] = useState(() => route.params.threadId ?? createId());
   const [text, setText] = useState(draftText);
   const [photo, setPhoto] = useState<ChatAttachment | null>(null);
+  const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
   const messagesQuery = useChatMessages(threadId);
   const summary = useSummaryAttachment(kind, contextId);
   const sender = useChatSender({ id: threadId, kind, contextId });
   const removal = useRemoveThread();
   const requestConfirmation = useConfirm();
   const hasTypedText = text.trim() !== '' && text !== draftText;
-  const closeScreen = useDiscardGuard(hasTypedText || photo !== null);
+  const closeScreen = useDiscardGuard(
+    !isChoosingPhoto && (hasTypedText || photo !== null),
+  );
   const attachment = photo ?? summary.attachment;
 
   function sendDraft() {
@@ -34,6 +38,17 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
       setText('');
       setPhoto(null);
     });
+  }
+
+  function attachPhoto(chosenPhoto: ChatAttachment) {
+    setPhoto(chosenPhoto);
+    setIsChoosingPhoto(false);
+  }
+
+  function loadOlderMessages() {
+    if (messagesQuery.hasNextPage && !messagesQuery.isFetching) {
+      messagesQuery.fetchNextPage();
+    }
   }
 
   async function confirmDeletion() {
@@ -45,6 +60,15 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
     if (isConfirmed) {
       removal.mutate(threadId, { onSuccess: closeScreen });
     }
+  }
+
+  if (isChoosingPhoto) {
+    return (
+      <PhotoChooser
+        onAttach={attachPhoto}
+        onCancel={() => setIsChoosingPhoto(false)}
+      />
+    );
   }
 
   return (
@@ -68,7 +92,8 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
           canAttachPhoto={kind === 'doctor'}
           isBusy={sender.isBusy || summary.isLoading}
           onChangeText={setText}
-          onChangePhoto={setPhoto}
+          onChoosePhoto={() => setIsChoosingPhoto(true)}
+          onRemovePhoto={() => setPhoto(null)}
           onSend={sendDraft}
         />
       }
@@ -76,7 +101,11 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
       <QueryView query={messagesQuery}>
         {messages =>
           messages.length > 0 ? (
-            <MessageList messages={messages} sender={sender} />
+            <MessageList
+              messages={messages}
+              sender={sender}
+              onOldestReached={loadOlderMessages}
+            />
           ) : (
             <ChatIntroduction kind={kind} attachment={attachment} />
           )

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { Text } from '../../controls/Text';
 import type { TextBlock } from '../../text/parseMarkdown';
 import { fonts, spacing } from '../../theme';
@@ -15,17 +15,17 @@ function FormattedBlock({ block }: { block: TextBlock }) {
     );
   }
   const isHeading = block.type === 'heading';
-  const variant = isHeading ? 'label' : 'body';
   return (
-    <Text selectable role={isHeading ? 'heading' : undefined} variant={variant}>
+    <Text
+      selectable
+      role={isHeading ? 'heading' : undefined}
+      variant={isHeading ? 'label' : 'body'}
+      style={styles.paragraph}
+    >
       {block.spans.map((span, index) => (
-        <Text
-          key={index}
-          variant={variant}
-          style={span.styles.map(name => styles[name])}
-        >
+        <NativeText key={index} style={span.styles.map(name => styles[name])}>
           {span.text}
-        </Text>
+        </NativeText>
       ))}
     </Text>
   );
@@ -43,6 +43,7 @@ export function FormattedText({ blocks }: { blocks: TextBlock[] }) {
 
 const styles = StyleSheet.create({
   blocks: { gap: spacing.sm },
+  paragraph: { fontVariant: ['proportional-nums'] },
   listItem: { flexDirection: 'row', gap: spacing.sm },
   listItemContent: { flex: 1 },
   strong: { fontFamily: fonts.semiBold },

@@ -7,19 +7,25 @@ import { AssistantMessage } from './AssistantMessage';
 import { UserMessage } from './UserMessage';
 
 interface MessageListProps {
+  /** Newest first. */
   messages: ChatMessage[];
   sender: ChatSender;
+  onOldestReached(): void;
 }
 
-export function MessageList({ messages, sender }: MessageListProps) {
+export function MessageList({
+  messages,
+  sender,
+  onOldestReached,
+}: MessageListProps) {
   const list = useRef<FlatList<ChatMessage>>(null);
   const viewportHeight = useRef(Infinity);
 
-  /** Scrolls to the end, or to the first line of a message that is taller than the viewport. */
+  /** Scrolls to the end, or to the first line of a reply that is taller than the viewport. */
   function revealNewestMessage(messageHeight: number) {
     const overflow = messageHeight + 2 * spacing.lg - viewportHeight.current;
     list.current?.scrollToOffset({
-      offset: Math.max(0, overflow),
+      offset: messages[0].role === 'assistant' ? Math.max(0, overflow) : 0,
       animated: false,
     });
   }
@@ -29,7 +35,8 @@ export function MessageList({ messages, sender }: MessageListProps) {
       ref={list}
       inverted
       tabIndex={0}
-      data={[...messages].reverse()}
+      data={messages}
+      onEndReached={onOldestReached}
       onLayout={({ nativeEvent }) => {
         viewportHeight.current = nativeEvent.layout.height;
       }}

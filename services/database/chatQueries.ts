@@ -2,11 +2,11 @@ import type { ChatMessage, ChatThread } from '../../model/chat';
 import type { ChatKind } from '../../model/chatRequest';
 import { createId } from '../../model/createId';
 import type { AiMessage } from '../AiClient';
-import { chatThreadsTable } from './chats';
+import { chatMessagesTable, chatThreadsTable } from './chats';
 import type { DataAccess, Database } from './Database';
 import { decodeRow } from './Table';
 
-export interface ThreadOverview extends ChatThread {
+interface ThreadOverview extends ChatThread {
   firstText: string;
   /** The name of the board or instrument, or null if it was deleted. */
   contextName: string | null;
@@ -36,6 +36,20 @@ export async function listThreadOverviews(
     contextName: row.contextName === null ? null : String(row.contextName),
     hasFailedMessage: row.hasFailedMessage === 1,
   }));
+}
+
+export async function listNewestMessages(
+  { sql }: DataAccess,
+  threadId: string,
+  page: { limit: number; offset: number },
+): Promise<ChatMessage[]> {
+  // Ascending role puts 'assistant' before 'user'.
+  const rows = await sql.execute(
+    `SELECT * FROM chatMessages WHERE threadId = ?
+    ORDER BY turnIndex DESC, role LIMIT ? OFFSET ?`,
+    [threadId, page.limit, page.offset],
+  );
+  return rows.map(row => decodeRow(chatMessagesTable, row));
 }
 
 /** Stores a user message as `failed`, and creates its thread if it is the first. */

@@ -1,3 +1,4 @@
+import { buildChatMessage, RIG_THREAD } from '../support/chatRecords';
 import { addGeotag, GPS_AREA_NAME } from '../support/exif';
 import { createBoardRecords } from '../support/pedals';
 import { buildInstrument } from '../support/records';
@@ -38,6 +39,16 @@ test('a reply taller than the screen is shown from its first line', async ({
   await expect(app.getText('Save as new board')).not.toBeInViewport();
 });
 
+test('the failure of a message taller than the screen is in view', async ({
+  app,
+}) => {
+  await openBoard(app, 'failing');
+  await app.pressButton('Ask assistant');
+  await app.fillField('Message', 'Why does it hum? '.repeat(100));
+  await app.pressButton('Send');
+  await expect(app.getText('Message failed')).toBeInViewport();
+});
+
 test('a send interrupted by a restart is failed and can be retried', async ({
   app,
 }) => {
@@ -49,6 +60,8 @@ test('a send interrupted by a restart is failed and can be retried', async ({
   await app.reload();
   await app.openTab('Rig');
   await app.pressButton('Rig chats');
+  await expect(app.getText('Failed')).toBeVisible();
+  await app.expectAccessible();
   await app.pressButton(/^Give me a rig profile.*Failed$/);
   await app.pressButton('Retry');
   await expect(app.getText('This is a canned reply.')).toBeVisible();
@@ -63,22 +76,8 @@ test('images, links and HTML in a reply render as text', async ({
     '![A fuzz](/remote.png) [Manual](/remote) <img src="/remote.gif">';
   await app.open({
     records: {
-      chatThreads: [
-        { id: 'thread', kind: 'rig', contextId: null, createdAt: 1 },
-      ],
-      chatMessages: [
-        ['user', 'Hello'],
-        ['assistant', text],
-      ].map(([role, messageText]) => ({
-        id: role,
-        threadId: 'thread',
-        turnIndex: 0,
-        role,
-        text: messageText,
-        attachment: null,
-        sentAt: 1,
-        status: 'sent',
-      })),
+      chatThreads: [RIG_THREAD],
+      chatMessages: [buildChatMessage(0, 'Hello'), buildChatMessage(1, text)],
     },
   });
   await app.openTab('Rig');

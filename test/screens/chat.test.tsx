@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { formatBoardSummary } from '../../model/boardSummary';
 import { AiClientError } from '../../services/AiClient';
 import { createHttpAiClient } from '../../services/chat/httpAiClient';
+import { buildChatMessage, RIG_THREAD } from '../support/chatRecords';
 import { createBoardRecords, GIG_BOARD } from '../support/pedals';
 import {
   failDatabaseWrites,
@@ -162,10 +164,28 @@ describe('availability', () => {
     ).toHaveLength(4);
   });
 
+  test('being offline takes precedence over having no backend', async () => {
+    const { services } = await openBoard({
+      services: { aiClient: createHttpAiClient(null) },
+    });
+    act(() => services.connectivity.setOnline(false));
+    expect(
+      screen.getByLabelText('Ask assistant, Needs a connection'),
+    ).toBeOnTheScreen();
+  });
+
   test.each([
     [
       'aiEnabled is false',
       { settings: { aiEnabled: false } },
+      /^Ask assistant.*Needs a connection.*AI is off in Settings$/,
+    ],
+    [
+      'aiEnabled is false and there is no backend',
+      {
+        settings: { aiEnabled: false },
+        services: { aiClient: createHttpAiClient(null) },
+      },
       /^Ask assistant.*Needs a connection.*AI is off in Settings$/,
     ],
     [
@@ -181,6 +201,22 @@ describe('availability', () => {
       expect(screen.queryByLabelText('Message')).toBeNull();
     },
   );
+});
+
+test('a long thread opens at its newest reply and loads older pages on demand', async () => {
+  const chatMessages = Array.from({ length: 60 }, (_, index) =>
+    buildChatMessage(index, `Message ${index}`),
+  );
+  await renderApp({ records: { chatThreads: [RIG_THREAD], chatMessages } });
+  await openTab('Rig');
+  await pressButton('Rig chats');
+  await pressButton(/^Message 0/);
+  const getList = () => screen.UNSAFE_getAllByType(FlatList).at(-1);
+  expect(getList().props.data).toEqual(chatMessages.slice(10).reverse());
+
+  fireEvent(getList(), 'endReached');
+  await flushUpdates();
+  expect(getList().props.data).toHaveLength(60);
 });
 
 test('deleting a thread removes its messages', async () => {

@@ -10,25 +10,37 @@ import {
 } from '../support/renderApp';
 
 const PHOTO = { path: 'cache/temp/neck.jpg', width: 64, height: 48 } as const;
+const QUESTION = 'Is this a crack?';
+
+async function openPhotoChooser() {
+  const { services } = await renderApp({
+    records: { instruments: [buildInstrument()] },
+  });
+  await openTab('Bench');
+  await pressButton('Ask doctor');
+  await fillField('Message', QUESTION);
+  await pressButton('Attach a photo');
+  return services;
+}
 
 async function pickPhoto(
   fileBytes: Uint8Array = addGeotag(createNoiseJpeg(PHOTO.width, PHOTO.height)),
 ) {
-  const { services } = await renderApp({
-    records: { instruments: [buildInstrument()] },
-  });
+  const services = await openPhotoChooser();
   await services.files.write(PHOTO.path, fileBytes);
   services.photoPicker.pickPhoto.mockResolvedValue({
     status: 'picked',
     photo: PHOTO,
   });
-  await openTab('Bench');
-  await pressButton('Ask doctor');
-  await fillField('Message', 'Is this a crack?');
-  await pressButton('Attach a photo');
   await pressButton('Pick photo');
   return services;
 }
+
+test('Back in the photo chooser returns to the typed message', async () => {
+  await openPhotoChooser();
+  await pressButton('Back');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(QUESTION);
+});
 
 test('the photo passed to the AI client has no location data', async () => {
   const { aiClient } = await pickPhoto();

@@ -1,11 +1,12 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../contexts/services';
 import { Button } from '../../controls/Button';
-import { Dialog } from '../../controls/Dialog';
+import { EmptyState } from '../../controls/EmptyState';
 import { LoadingView } from '../../controls/LoadingView';
 import { Notice } from '../../controls/Notice';
 import { PhotoButtons } from '../../controls/PhotoButtons';
-import { Text } from '../../controls/Text';
+import { Screen } from '../../controls/Screen';
 import type { ChatAttachment } from '../../model/chatRequest';
 import { encodePhoto } from '../../services/chat/encodePhoto';
 import type { FilePath, FileStore } from '../../services/FileStore';
@@ -24,26 +25,32 @@ async function convertToAttachment(
   }
 }
 
-interface PhotoDialogProps {
+interface PhotoChooserProps {
   onAttach(photo: ChatAttachment): void;
   onCancel(): void;
 }
 
-export function PhotoDialog({ onAttach, onCancel }: PhotoDialogProps) {
+/**
+ * Replaces the chat's content. A Dialog would not do: the iOS photo library
+ * returns its result while it is still being dismissed, when the modal that
+ * presented it cannot be dismissed yet.
+ */
+export function PhotoChooser({ onAttach, onCancel }: PhotoChooserProps) {
   const { files } = useServices();
   const conversion = useMutation({
     mutationFn: (path: FilePath) => convertToAttachment(files, path),
   });
+  usePreventRemove(true, onCancel);
   return (
-    <Dialog
+    <Screen
       title="Attach a photo"
-      onDismiss={onCancel}
       footer={<Button label="Cancel" onPress={onCancel} />}
     >
-      <Text color="dim">
-        It goes with your next message, in place of the instrument summary. Its
-        location and camera details are removed first.
-      </Text>
+      <EmptyState
+        icon="camera-outline"
+        title="Show the problem"
+        message="The photo goes with your next message, in place of the instrument summary. Its location and camera details are removed first."
+      />
       {conversion.isPending ? (
         <LoadingView />
       ) : (
@@ -61,6 +68,6 @@ export function PhotoDialog({ onAttach, onCancel }: PhotoDialogProps) {
           message="Try another one."
         />
       )}
-    </Dialog>
+    </Screen>
   );
 }
