@@ -3,7 +3,6 @@ import type { NumberSpec } from '../text/units';
 import { createId } from './createId';
 import {
   createNumberSchema,
-  createOptionalInputSchema,
   idSchema,
   MAX_NAME_LENGTH,
   nameSchema,
@@ -28,26 +27,20 @@ export const boardSchema = z.object({
 
 export type Board = z.infer<typeof boardSchema>;
 
-export const boardDraftSchema = z.object({
-  name: nameSchema,
-  supplyMa: createOptionalInputSchema(SUPPLY_SPEC),
-});
+export const boardDraftSchema = boardSchema.pick({ name: true });
 
-export type BoardDetails = z.output<typeof boardDraftSchema>;
-
-export function createBoard(details: BoardDetails): Board {
+export function createBoard(name: string): Board {
   return {
-    ...details,
     id: createId(),
+    name,
+    supplyMa: null,
     isSupplyEstimated: false,
     createdAt: Date.now(),
   };
 }
 
-export function updateBoard(board: Board, details: BoardDetails): Board {
-  const isSupplyEstimated =
-    board.isSupplyEstimated && details.supplyMa === board.supplyMa;
-  return { ...board, ...details, isSupplyEstimated };
+export function changeSupply(board: Board, supplyMa: number | null): Board {
+  return { ...board, supplyMa, isSupplyEstimated: false };
 }
 
 export function copyBoard(board: Board): Board {

@@ -1,8 +1,9 @@
+import { capitalizeFirst, formatList } from '../text/formatText';
 import type { Pedal, PedalCategory } from './pedal';
 
 type ChainPedal = Pick<Pedal, 'id' | 'name' | 'category'>;
 
-export interface OrderTip {
+interface OrderTip {
   /** The pedal that the tip advises moving. It has at most one tip. */
   pedalId: string;
   title: string;
@@ -69,19 +70,18 @@ const ORDER_RULES: Partial<Record<PedalCategory, OrderRule>> = {
 };
 
 function formatCategories(categories: PedalCategory[]): string {
-  const names = categories.map(category =>
-    category === 'other' ? 'another pedal' : category,
+  return formatList(
+    categories.map(category =>
+      category === 'other' ? 'another pedal' : category,
+    ),
   );
-  const lastName = names.pop();
-  return names.length > 0
-    ? `${names.join(', ')} and ${lastName}`
-    : `${lastName}`;
 }
 
 function formatTitle(earlier: PedalCategory[], later: PedalCategory[]) {
   const verb = earlier.length === 1 ? 'comes' : 'come';
-  const title = `${formatCategories(earlier)} ${verb} before ${formatCategories(later)}`;
-  return title[0].toUpperCase() + title.slice(1);
+  return capitalizeFirst(
+    `${formatCategories(earlier)} ${verb} before ${formatCategories(later)}`,
+  );
 }
 
 /** Returns one tip per misplaced pedal, naming every category that it conflicts with. */

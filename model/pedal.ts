@@ -103,7 +103,7 @@ export const pedalDraftSchema = pedalSchema
     name: pedal.name ?? CATEGORY_LABELS[pedal.category],
   }));
 
-export type PedalDraft = z.input<typeof pedalDraftSchema>;
+type PedalDraft = z.input<typeof pedalDraftSchema>;
 
 const NEW_PEDAL: PedalDetails = {
   name: '',
@@ -115,7 +115,8 @@ const NEW_PEDAL: PedalDetails = {
 
 export function createPedalDraft(pedal: PedalDetails = NEW_PEDAL): PedalDraft {
   return {
-    name: pedal.name,
+    // A default name stays blank, so that it follows a change of category.
+    name: pedal.name === CATEGORY_LABELS[pedal.category] ? '' : pedal.name,
     category: pedal.category,
     currentMa: String(pedal.currentMa),
     voltage: String(pedal.voltage),

@@ -14,30 +14,20 @@ import { showToast } from '../../contexts/toast';
 import { useDraft } from '../../contexts/useDraft';
 import { Button } from '../../controls/Button';
 import { EditorFrame } from '../../controls/EditorFrame';
-import { NumberField } from '../../controls/NumberField';
-import { QueryView } from '../../controls/QueryView';
-import { Text } from '../../controls/Text';
+import { QueryScreen } from '../../controls/QueryScreen';
 import { TextField } from '../../controls/TextField';
-import {
-  boardDraftSchema,
-  copyBoard,
-  createBoard,
-  SUPPLY_SPEC,
-  updateBoard,
-  type BoardDetails,
-} from '../../model/board';
+import { boardDraftSchema, copyBoard, createBoard } from '../../model/board';
 import type { ScreenProps } from '../../routes';
 import type { BoardWithPedals } from '../../services/database/boardQueries';
-import { formatNumberInput } from '../../text/formatNumber';
 
 export default function BoardEditorScreen({
   route,
 }: ScreenProps<'BoardEditor'>) {
   const boardQuery = useBoardWithPedals(route.params.boardId ?? null);
   return (
-    <QueryView query={boardQuery}>
+    <QueryScreen title="Board" query={boardQuery}>
       {stored => <BoardForm stored={stored} />}
-    </QueryView>
+    </QueryScreen>
   );
 }
 
@@ -56,15 +46,10 @@ function BoardForm({ stored }: { stored: BoardWithPedals | null }) {
   const { mutateAsync: saveBoard } = useSaveBoard();
   const { mutateAsync: removeBoard } = useRemoveBoard();
   const board = stored?.board;
-  const draft = useDraft(boardDraftSchema, {
-    name: board?.name ?? '',
-    supplyMa: formatNumberInput(board?.supplyMa ?? null, SUPPLY_SPEC.unit),
-  });
+  const draft = useDraft(boardDraftSchema, { name: board?.name ?? '' });
 
-  async function saveDetails(details: BoardDetails) {
-    const savedBoard = board
-      ? updateBoard(board, details)
-      : createBoard(details);
+  async function saveName(name: string) {
+    const savedBoard = board ? { ...board, name } : createBoard(name);
     await saveBoard(savedBoard);
     if (!board) {
       navigation.dispatch(state => insertBoardRoute(state, savedBoard.id));
@@ -76,7 +61,7 @@ function BoardForm({ stored }: { stored: BoardWithPedals | null }) {
       title={board ? 'Edit board' : 'New board'}
       draft={draft}
       isNew={!board}
-      onSave={saveDetails}
+      onSave={({ name }) => saveName(name)}
       deletion={
         board && {
           label: 'Delete board',
@@ -85,16 +70,12 @@ function BoardForm({ stored }: { stored: BoardWithPedals | null }) {
         }
       }
     >
-      <TextField label="Name" {...draft.bindField('name')} />
-      <NumberField
-        label="Supply capacity"
-        spec={SUPPLY_SPEC}
-        {...draft.bindField('supplyMa')}
+      <TextField
+        label="Name"
+        placeholder="Gig board, home board…"
+        autoFocus={!board}
+        {...draft.bindField('name')}
       />
-      <Text variant="caption" color="dim">
-        The total mA on your power supply’s label. Leave it empty if you don’t
-        know.
-      </Text>
       {stored && <DuplicateButton {...stored} disabled={draft.isDirty} />}
     </EditorFrame>
   );

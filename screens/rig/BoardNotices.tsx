@@ -1,13 +1,21 @@
+import { useState } from 'react';
+import { Button } from '../../controls/Button';
 import { Notice } from '../../controls/Notice';
 import { formatVoltageSubtotals } from '../../model/boardPower';
 import { findOrderTips } from '../../model/orderTips';
 import type { Pedal } from '../../model/pedal';
 
+// A long list of tips would push Fix order several screens below the chain.
+const COLLAPSED_TIP_COUNT = 4;
+
 export function BoardNotices({ pedals }: { pedals: Pedal[] }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const tips = findOrderTips(pedals);
+  const visibleTips = isExpanded ? tips : tips.slice(0, COLLAPSED_TIP_COUNT);
   const subtotals = formatVoltageSubtotals(pedals);
   return (
     <>
-      {findOrderTips(pedals).map(tip => (
+      {visibleTips.map(tip => (
         <Notice
           key={tip.pedalId}
           type="tip"
@@ -15,6 +23,13 @@ export function BoardNotices({ pedals }: { pedals: Pedal[] }) {
           message={tip.text}
         />
       ))}
+      {visibleTips.length < tips.length && (
+        <Button
+          icon="chevron-down"
+          label={`Show all ${tips.length} tips`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {subtotals ? (
         <Notice
           type="warning"

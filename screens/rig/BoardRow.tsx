@@ -13,6 +13,8 @@ import { formatCount } from '../../text/formatNumber';
 import { spacing } from '../../theme';
 import { PedalIcon } from './PedalIcon';
 
+const MAX_ICON_COUNT = 8;
+
 export function BoardRow({
   board,
   pedals,
@@ -36,10 +38,13 @@ export function BoardRow({
         </Text>
       </Row>
       {pedals.length > 0 && (
-        <Row wrap>
-          {pedals.map(pedal => (
+        <Row wrap style={styles.icons}>
+          {pedals.slice(0, MAX_ICON_COUNT).map(pedal => (
             <PedalIcon key={pedal.id} category={pedal.category} />
           ))}
+          {pedals.length > MAX_ICON_COUNT && (
+            <Text color="dim">+{pedals.length - MAX_ICON_COUNT}</Text>
+          )}
         </Row>
       )}
       <Text variant="caption" color="dim">
@@ -52,4 +57,5 @@ export function BoardRow({
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.md, borderBottomWidth: 1 },
   heading: { justifyContent: 'space-between', rowGap: 0 },
+  icons: { alignItems: 'center' },
 });

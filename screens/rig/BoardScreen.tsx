@@ -4,16 +4,15 @@ import { useBoardWithPedals } from '../../contexts/queries/boards';
 import { useServices } from '../../contexts/services';
 import { showErrorToast } from '../../contexts/toast';
 import { IconButton } from '../../controls/IconButton';
-import { QueryView } from '../../controls/QueryView';
+import { QueryScreen } from '../../controls/QueryScreen';
 import { Screen } from '../../controls/Screen';
-import { computeTotalMa } from '../../model/boardPower';
 import { formatBoardSummary } from '../../model/boardSummary';
 import type { ScreenProps } from '../../routes';
 import type { BoardWithPedals } from '../../services/database/boardQueries';
 import { AiButton } from '../chat/AiButton';
 import { ChainFooter } from './ChainFooter';
 import { PedalChain } from './PedalChain';
-import { PowerMeter } from './PowerMeter';
+import { PowerPanel } from './PowerPanel';
 
 export default function BoardScreen({
   navigation,
@@ -30,13 +29,10 @@ export default function BoardScreen({
     }, [isDeleted, navigation]),
   );
 
-  if (boardQuery.data) {
-    return <LoadedBoard {...boardQuery.data} />;
-  }
   return (
-    <Screen title="Board">
-      <QueryView query={boardQuery}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title="Board" query={boardQuery}>
+      {stored => stored && <LoadedBoard {...stored} />}
+    </QueryScreen>
   );
 }
 
@@ -70,12 +66,7 @@ function LoadedBoard({ board, pedals }: BoardWithPedals) {
           />
         </>
       }
-      panel={
-        <PowerMeter
-          totalMa={computeTotalMa(pedals)}
-          supplyMa={board.supplyMa}
-        />
-      }
+      panel={<PowerPanel board={board} pedals={pedals} />}
       footer={
         <AiButton
           icon="message-text-outline"

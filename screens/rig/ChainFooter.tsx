@@ -2,33 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../controls/Button';
 import { Columns } from '../../controls/Columns';
-import { ListRow } from '../../controls/ListRow';
-import type { Board } from '../../model/board';
 import type { BoardWithPedals } from '../../services/database/boardQueries';
 import { spacing } from '../../theme';
 import { AiButton } from '../chat/AiButton';
 import { BoardNotices } from './BoardNotices';
 import { FixOrderButton } from './FixOrderButton';
 
-// Two-line labels fit the three buttons in one row.
 const PRESET_QUESTIONS = [
-  { label: 'Rig\nprofile', draftText: 'Give me a rig profile of this board.' },
+  { label: 'Rig profile', draftText: 'Give me a rig profile of this board.' },
   {
-    label: 'Budget\nversion',
+    label: 'Budget version',
     draftText: 'Build a budget version of this board.',
   },
-  {
-    label: 'Dream\nversion',
-    draftText: 'Build a dream version of this board.',
-  },
+  { label: 'Dream version', draftText: 'Build a dream version of this board.' },
 ];
-
-function formatSupply({ supplyMa, isSupplyEstimated }: Board): string {
-  if (supplyMa === null) {
-    return 'Enter it to see your headroom';
-  }
-  return isSupplyEstimated ? `${supplyMa} mA · estimate` : `${supplyMa} mA`;
-}
 
 export function ChainFooter({ board, pedals }: BoardWithPedals) {
   const navigation = useNavigation();
@@ -45,17 +32,12 @@ export function ChainFooter({ board, pedals }: BoardWithPedals) {
         />
         {pedals.length > 1 && <FixOrderButton board={board} pedals={pedals} />}
       </Columns>
-      <ListRow
-        icon="power-plug-outline"
-        title="Supply capacity"
-        subtitle={formatSupply(board)}
-        onPress={() => navigation.navigate('BoardEditor', { boardId })}
-      />
       {pedals.length > 0 && (
         <Columns style={styles.presets}>
           {PRESET_QUESTIONS.map(({ label, draftText }) => (
             <AiButton
               key={label}
+              isNarrow
               label={label}
               onPress={() =>
                 navigation.navigate('Chat', {

@@ -60,6 +60,7 @@ export function PedalChain({
       }
       ListFooterComponent={footer}
       ListFooterComponentStyle={pedals.length > 0 && styles.footer}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

@@ -8,7 +8,7 @@ import { useDraft } from '../../contexts/useDraft';
 import { EditorFrame } from '../../controls/EditorFrame';
 import { NumberField } from '../../controls/NumberField';
 import { PickerField } from '../../controls/PickerField';
-import { QueryView } from '../../controls/QueryView';
+import { QueryScreen } from '../../controls/QueryScreen';
 import { Text } from '../../controls/Text';
 import { TextField } from '../../controls/TextField';
 import {
@@ -42,9 +42,9 @@ export default function PedalEditorScreen({
   const { boardId, pedalId } = route.params;
   const pedalQuery = usePedal(pedalId);
   return (
-    <QueryView query={pedalQuery}>
+    <QueryScreen title="Pedal" query={pedalQuery}>
       {pedal => <PedalForm boardId={boardId} pedal={pedal ?? undefined} />}
-    </QueryView>
+    </QueryScreen>
   );
 }
 

@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  identity: { maxWidth: '100%' },
-  current: { flexGrow: 1, alignItems: 'flex-end' },
+  // The current wraps to its own line only at large text sizes.
+  identity: { flexGrow: 1, flexBasis: '60%' },
+  current: { marginLeft: 'auto', alignItems: 'flex-end' },
 });

@@ -25,8 +25,8 @@ test('acceptance 07: 650 mA on a 500 mA supply is red, and dragging reverb befor
   await app.openTab('Rig');
   await app.pressButton('New board');
   await app.fillField('Name', 'Gig board');
-  await app.fillField('Supply capacity', '500');
   await app.pressButton('Save');
+  await app.fillField('Supply capacity in mA', '500');
   for (const [category, currentMa] of [
     ['Tuner', '100'],
     ['Drive', '250'],
@@ -43,6 +43,25 @@ test('acceptance 07: 650 mA on a 500 mA supply is red, and dragging reverb befor
   await dragPedal(page, 2, 1);
 
   await expect(app.getText('Reverb comes before drive')).toBeVisible();
+  await app.expectAccessible();
+});
+
+test('the board list and both editors pass the accessibility audit', async ({
+  app,
+}) => {
+  await app.open({ records: createBoardRecords(['drive']) });
+  await app.openTab('Rig');
+  await expect(app.getText('Gig board')).toBeVisible();
+  await app.expectAccessible();
+
+  await app.pressButton(/^Gig board/);
+  await app.pressButton('Edit board');
+  await expect(app.getText('Delete board')).toBeVisible();
+  await app.expectAccessible();
+
+  await app.pressButton('Done');
+  await app.pressButton(/^Drive/);
+  await expect(app.getText('Delete pedal')).toBeVisible();
   await app.expectAccessible();
 });
 

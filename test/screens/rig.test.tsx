@@ -12,6 +12,7 @@ import {
 } from '../support/renderApp';
 
 const RECORDS = createBoardRecords(['tuner', 'reverb', 'drive']);
+const SUPPLY_FIELD = 'Supply capacity in mA';
 const ORDER_TIP = 'Reverb comes before drive';
 
 async function openBoard(records = RECORDS) {
@@ -49,6 +50,52 @@ test('typing a current removes the typical label', async () => {
   expect(screen.queryByText('typical')).toBeNull();
 });
 
+describe('supply capacity field', () => {
+  test('a typed value updates the status', async () => {
+    await openBoard();
+    await fillField(SUPPLY_FIELD, '20');
+    await flushUpdates();
+    expect(screen.getByText('10 over the 20 mA supply')).toBeOnTheScreen();
+  });
+
+  test('blank text is stored as null', async () => {
+    const { database } = await openBoard();
+    await fillField(SUPPLY_FIELD, '');
+    await flushUpdates();
+    expect(await database.boards.list()).toMatchObject([{ supplyMa: null }]);
+  });
+
+  test('a typed value replaces an estimate', async () => {
+    const { database } = await openBoard({
+      boards: [{ ...GIG_BOARD, isSupplyEstimated: true }],
+      pedals: [],
+    });
+    await fillField(SUPPLY_FIELD, '600');
+    await flushUpdates();
+    expect(await database.boards.list()).toMatchObject([
+      { supplyMa: 600, isSupplyEstimated: false },
+    ]);
+  });
+
+  test('invalid text restores the previous value instead of keeping a valid prefix', async () => {
+    const { database } = await openBoard();
+    await fillField(SUPPLY_FIELD, '9999');
+    await flushUpdates();
+    await fillField(SUPPLY_FIELD, '99999');
+    await flushUpdates();
+    expect(await database.boards.list()).toEqual([GIG_BOARD]);
+  });
+
+  test('leaving after a failed write asks for confirmation', async () => {
+    const { services } = await openBoard();
+    await failDatabaseWrites(services);
+    await fillField(SUPPLY_FIELD, '600');
+    await flushUpdates();
+    await pressButton('Back');
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
 test('mixed voltages show subtotals', async () => {
   await openBoard({
     boards: [GIG_BOARD],
@@ -81,6 +128,12 @@ test('the first and last rows offer no action that leaves the chain', async () =
     name => screen.getByRole('button', { name }).props.accessibilityActions,
   );
   expect(actions).toMatchObject([[{ name: 'moveDown' }], [{ name: 'moveUp' }]]);
+});
+
+test('expanding the tips lists every misplaced pedal', async () => {
+  await openBoard(createBoardRecords([...Array(6).fill('reverb'), 'drive']));
+  await pressButton('Show all 6 tips');
+  expect(screen.getAllByText(ORDER_TIP)).toHaveLength(6);
 });
 
 test('Fix order stores the corrected order and clears the tip', async () => {

@@ -23,6 +23,13 @@ test('a blank name defaults to the category label', () => {
   ).toBe('Drive');
 });
 
+test('a stored default name follows a category change', () => {
+  const draft = createPedalDraft(createPedal({ name: 'Drive' }));
+  expect(pedalDraftSchema.parse(changeCategory(draft, 'delay')).name).toBe(
+    'Delay',
+  );
+});
+
 test.each([
   ['0', 0],
   ['250 mA', 250],
