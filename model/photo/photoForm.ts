@@ -3,7 +3,6 @@ import { parseNumber } from '../../text/parseNumber';
 import {
   createBaselineFormValues,
   createMetricFieldsSchema,
-  type BaselineForm,
 } from '../baselineForm';
 import { createLengthSpec, type LengthUnit } from '../length';
 import {
@@ -27,19 +26,23 @@ export function createDiameterSpec(lengthUnit: LengthUnit) {
   return createLengthSpec({ min: 0.01, max: 100 }, lengthUnit);
 }
 
-/** `estimateFromForm` validates the marks and the diameter on every change. */
-export function createPhotoFormSchema(lengthUnit: LengthUnit) {
-  return createMetricFieldsSchema(lengthUnit).extend({
-    marks: z.custom<Marks>(),
-    isCoinElsewhere: z.boolean(),
-    coinDiameter: z.string(),
-    measuredMetric: z.enum(ACTION_METRICS),
-  });
-}
+export type PhotoFormValues = ReturnType<typeof createBaselineFormValues> & {
+  marks: Marks;
+  isCoinElsewhere: boolean;
+  coinDiameter: string;
+  measuredMetric: (typeof ACTION_METRICS)[number];
+};
 
-type PhotoFormSchema = ReturnType<typeof createPhotoFormSchema>;
-export type PhotoFormValues = z.input<PhotoFormSchema>;
-export type PhotoForm = z.output<PhotoFormSchema>;
+/**
+ * Ignores the text of the measured metric, whose field is hidden.
+ * `estimateFromForm` validates the marks and the diameter on every change.
+ */
+export function createPhotoFormSchema(lengthUnit: LengthUnit) {
+  return z.preprocess(
+    (values: PhotoFormValues) => ({ ...values, [values.measuredMetric]: '' }),
+    createMetricFieldsSchema(lengthUnit),
+  );
+}
 
 export function createPhotoFormValues(lengthUnit: LengthUnit): PhotoFormValues {
   return {
@@ -58,18 +61,4 @@ export function estimateFromForm(
   const diameter = parseNumber(coinDiameter, createDiameterSpec(lengthUnit));
   const referenceMm = diameter.status === 'valid' ? diameter.value : null;
   return estimateAction({ marks, isCoinElsewhere, referenceMm });
-}
-
-export function buildBaselineForm(
-  form: PhotoForm,
-  { actionMm }: ActionEstimate,
-): BaselineForm {
-  const { actionLowMm, actionHighMm, reliefMm, measuredAt } = form;
-  return {
-    actionLowMm,
-    actionHighMm,
-    reliefMm,
-    measuredAt,
-    [form.measuredMetric]: actionMm,
-  };
 }

@@ -91,6 +91,24 @@ test.each([
   },
 );
 
+test('switching the measured string and back keeps the typed action', async () => {
+  await openMarkedPhoto();
+  await fillField('High string action', '1.5');
+  await pressButton('High string', 'radio');
+  await pressButton('Low string', 'radio');
+  expect(screen.getByLabelText('High string action')).toHaveDisplayValue('1.5');
+});
+
+test('invalid text in the hidden action field does not block saving', async () => {
+  const { database } = await openMarkedPhoto();
+  await fillField('High string action', 'abc');
+  await pressButton('High string', 'radio');
+  await pressButton('Save');
+  expect(await database.setupBaselines.list()).toMatchObject([
+    { actionHighMm: 2.4 },
+  ]);
+});
+
 test('a coin shortcut fills in its diameter', async () => {
   await openMarkedPhoto('');
   await pressButton('US quarter', 'radio');
