@@ -39,14 +39,26 @@ function buildGlobPattern(word: string): string {
   return `*${[...word].map(buildCharacterPattern).join('')}*`;
 }
 
+// Characters with an equivalent or a non-ASCII case become wildcards, so this matches a superset.
+function buildLikePattern(word: string): string {
+  return `%${word.replace(/[^ac-zAC-Z0-9|/-]/gu, '_')}%`;
+}
+
+// LIKE is a prefilter: GLOB with character sets is about 30 times slower.
+const WORD_CONDITION = `${SEARCHED_TEXT} LIKE ? AND ${SEARCHED_TEXT} GLOB ?`;
+
 /** Lists the sessions that contain every word of `query`, newest first. */
 export async function searchSessions(
   sql: SqlExecutor,
   query: string,
   { limit, offset }: { limit: number; offset: number },
 ): Promise<Session[]> {
-  const patterns = query.split(/\s+/).filter(Boolean).map(buildGlobPattern);
-  const conditions = ['TRUE', ...patterns.map(() => `${SEARCHED_TEXT} GLOB ?`)];
+  const words = query.split(/\s+/).filter(Boolean);
+  const conditions = ['TRUE', ...words.map(() => WORD_CONDITION)];
+  const patterns = words.flatMap(word => [
+    buildLikePattern(word),
+    buildGlobPattern(word),
+  ]);
   const rows = await sql.execute(
     `SELECT * FROM sessions WHERE ${conditions.join(' AND ')}
     ORDER BY ${sessionsTable.orderBy} LIMIT ? OFFSET ?`,
