@@ -113,6 +113,16 @@ describe('editing', () => {
     expect(screen.getByLabelText('Chords')).toHaveDisplayValue('G#m E');
   });
 
+  test('shapes beyond the initial count render on request', async () => {
+    await openNewSession();
+    await typeText('Chords', 'C D E F G A B Am Dm');
+    expect(screen.queryByLabelText(/^Dm shape/)).toBeNull();
+
+    await pressButton('Show all 9 shapes');
+
+    expect(screen.getByLabelText(/^Dm shape/)).toBeOnTheScreen();
+  });
+
   test('the linked instrument shows its latest reading', async () => {
     const tuningReadings = [buildTuningReading([-20, 0, 0, 0, 0, 0])];
     await openNewSession({

@@ -1,18 +1,16 @@
-import { memo, useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSettings } from '../../../contexts/settings';
-import { Button } from '../../../controls/Button';
-import { ChordDiagramGrid } from '../../../controls/ChordDiagramGrid';
-import { Columns } from '../../../controls/Columns';
+import { IconButton } from '../../../controls/IconButton';
+import { Row } from '../../../controls/Row';
 import { Section } from '../../../controls/Section';
+import { Text } from '../../../controls/Text';
 import { TextInput } from '../../../controls/TextInput';
 import { transposeSession } from '../../../model/session';
 import { findChordsInText } from '../../../theory/chordText';
+import { ChordShapes } from './ChordShapes';
 import type { SessionSectionProps } from './useSessionAutosave';
 import { useSessionTuning } from './useSessionTuning';
-
-// The editor renders on every keystroke, and most keystrokes change no chord.
-const MemoizedDiagramGrid = memo(ChordDiagramGrid);
 
 export function ChordsSection({ session, onChange }: SessionSectionProps) {
   const { accidentals } = useSettings();
@@ -41,14 +39,20 @@ export function ChordsSection({ session, onChange }: SessionSectionProps) {
       />
       {namedChords.length > 0 && (
         <>
-          <MemoizedDiagramGrid chords={namedChords} tuning={tuning} />
-          <Columns>
-            <Button
+          <Row style={styles.stepper}>
+            <IconButton
+              icon="minus"
               label="Transpose down"
               onPress={() => transposeChords(-1)}
             />
-            <Button label="Transpose up" onPress={() => transposeChords(1)} />
-          </Columns>
+            <Text>Transpose</Text>
+            <IconButton
+              icon="plus"
+              label="Transpose up"
+              onPress={() => transposeChords(1)}
+            />
+          </Row>
+          <ChordShapes chords={namedChords} tuning={tuning} />
         </>
       )}
     </Section>
@@ -57,4 +61,5 @@ export function ChordsSection({ session, onChange }: SessionSectionProps) {
 
 const styles = StyleSheet.create({
   input: { minHeight: 110 },
+  stepper: { justifyContent: 'center' },
 });

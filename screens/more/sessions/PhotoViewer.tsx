@@ -21,7 +21,12 @@ export function PhotoViewer({ path, label, onClose }: PhotoViewerProps) {
     paddingBottom: insets.bottom,
   };
   return (
-    <Modal statusBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <View style={[styles.fill, frameStyle]}>
         <StoredPhoto path={path} label={label} style={styles.fill} />
         <Button label="Close" onPress={onClose} style={styles.closeButton} />

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   useAddAttachment,
   useAttachments,
   useRemoveAttachment,
 } from '../../../contexts/queries/attachments';
+import { usePalette } from '../../../contexts/theme';
 import { useConfirm } from '../../../controls/ConfirmProvider';
 import { IconButton } from '../../../controls/IconButton';
 import { PhotoButtons } from '../../../controls/PhotoButtons';
@@ -14,9 +15,11 @@ import { StoredPhoto } from '../../../controls/StoredPhoto';
 import { Touchable } from '../../../controls/Touchable';
 import type { Attachment } from '../../../model/attachment';
 import { getMediaPath } from '../../../services/media';
+import { sizes } from '../../../theme';
 import { PhotoViewer } from './PhotoViewer';
 
 function Thumbnail({ photo, name }: { photo: Attachment; name: string }) {
+  const palette = usePalette();
   const requestConfirmation = useConfirm();
   const { mutate: removeAttachment } = useRemoveAttachment();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
@@ -36,19 +39,21 @@ function Thumbnail({ photo, name }: { photo: Attachment; name: string }) {
   }
 
   return (
-    <Row style={styles.thumbnail}>
+    <View style={styles.thumbnail}>
       <Touchable
         aria-label={`Open ${name}`}
         onPress={() => setIsViewerOpen(true)}
       >
         <StoredPhoto path={path} label={name} style={styles.image} />
       </Touchable>
-      <IconButton
-        icon="delete-outline"
-        color="bad"
-        label={`Delete ${name}`}
-        onPress={confirmDeletion}
-      />
+      <View style={[styles.deleteButton, { backgroundColor: palette.panel }]}>
+        <IconButton
+          icon="delete-outline"
+          color="bad"
+          label={`Delete ${name}`}
+          onPress={confirmDeletion}
+        />
+      </View>
       {isViewerOpen && (
         <PhotoViewer
           path={path}
@@ -56,7 +61,7 @@ function Thumbnail({ photo, name }: { photo: Attachment; name: string }) {
           onClose={() => setIsViewerOpen(false)}
         />
       )}
-    </Row>
+    </View>
   );
 }
 
@@ -66,7 +71,7 @@ export function PhotosSection({ sessionId }: { sessionId: string }) {
   return (
     <Section title="Photos">
       {photos.length > 0 && (
-        <Row wrap>
+        <Row wrap style={styles.grid}>
           {photos.map((photo, index) => (
             <Thumbnail
               key={photo.id}
@@ -85,6 +90,13 @@ export function PhotosSection({ sessionId }: { sessionId: string }) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { gap: 0 },
-  image: { width: 120, height: 120 },
+  grid: { justifyContent: 'space-between', columnGap: 0 },
+  thumbnail: { width: '49%' },
+  image: { aspectRatio: 1 },
+  deleteButton: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    borderRadius: sizes.borderRadius,
+  },
 });

@@ -6,8 +6,8 @@ import { MicrophoneNotice } from '../../../controls/MicrophoneNotice';
 import { ProgressBar } from '../../../controls/ProgressBar';
 import { Text } from '../../../controls/Text';
 import { useDiscardGuard } from '../../../controls/useDiscardGuard';
-import { WriteErrorNotice } from '../../../controls/WriteErrorNotice';
 import type { AttachmentSource } from '../../../services/sessionWrites';
+import { RetryRow } from './RetryRow';
 import { useClipRecording } from './useClipRecording';
 
 interface RecordControlsProps {
@@ -42,9 +42,8 @@ export function RecordControls({
 
   if (saving.isError) {
     return (
-      <WriteErrorNotice
-        title="Your clip isn’t saved yet"
-        error={saving.error}
+      <RetryRow
+        message="Clip not saved"
         onRetry={() => saveClip(saving.variables)}
       />
     );
@@ -64,7 +63,7 @@ export function RecordControls({
       <>
         <MicrophoneNotice
           microphone={microphone}
-          purpose="Recording a clip needs the microphone. Clips stay on this phone."
+          purpose="Recording a clip needs it."
         />
         <Button label="Cancel" onPress={() => onRecordingChange(false)} />
       </>

@@ -10,7 +10,6 @@ import { IconButton } from '../../../controls/IconButton';
 import { QueryScreen } from '../../../controls/QueryScreen';
 import { Screen } from '../../../controls/Screen';
 import { useDiscardGuard } from '../../../controls/useDiscardGuard';
-import { WriteErrorNotice } from '../../../controls/WriteErrorNotice';
 import {
   createEmptySession,
   formatSessionText,
@@ -24,6 +23,7 @@ import { DetailFields } from './DetailFields';
 import { InstrumentSection } from './InstrumentSection';
 import { PhotosSection } from './PhotosSection';
 import { RecordControls } from './RecordControls';
+import { RetryRow } from './RetryRow';
 import { TabSection } from './TabSection';
 import { useSessionAutosave } from './useSessionAutosave';
 
@@ -62,21 +62,17 @@ function SessionEditor({
           onPress={shareSession}
         />
       }
+      panel={
+        saveError && (
+          <RetryRow message="Not saved" onRetry={() => changeSession({})} />
+        )
+      }
       footer={
-        <>
-          {saveError && (
-            <WriteErrorNotice
-              title="Your latest changes aren’t saved"
-              error={saveError}
-              onRetry={() => changeSession({})}
-            />
-          )}
-          <RecordControls
-            sessionId={sessionId}
-            isRecording={isRecording}
-            onRecordingChange={setIsRecording}
-          />
-        </>
+        <RecordControls
+          sessionId={sessionId}
+          isRecording={isRecording}
+          onRecordingChange={setIsRecording}
+        />
       }
     >
       <DetailFields session={session} onChange={changeSession} />

@@ -30,6 +30,7 @@ export function TabSection({ session, onChange }: SessionSectionProps) {
           <TextInput
             multiline
             label="Tab"
+            placeholder="E|--0--3--5--|"
             variant="mono"
             keyboardType={KEYBOARD_TYPE}
             autoCapitalize="none"
