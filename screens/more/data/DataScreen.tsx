@@ -42,6 +42,11 @@ export default function DataScreen() {
         title="Back up"
         description="There’s no account, so this phone holds the only copy. A backup is one file with all your records, settings, photos and clips. Keep it somewhere else."
       >
+        <TaskStatus
+          task={backup}
+          progressLabel="Backing up"
+          errorTitle="No backup was made"
+        />
         <Button
           type="primary"
           icon="export-variant"
@@ -49,26 +54,21 @@ export default function DataScreen() {
           disabled={isBusy}
           onPress={backup.start}
         />
-        <TaskStatus
-          task={backup}
-          progressLabel="Backing up"
-          errorTitle="No backup was made"
-        />
       </Section>
       <Section
         title="Restore"
         description="Use this on a new phone. You’ll see what the backup replaces before anything changes."
       >
+        <TaskStatus
+          task={restore}
+          progressLabel="Restoring"
+          errorTitle="Nothing was changed"
+        />
         <Button
           icon="backup-restore"
           label="Restore a backup"
           disabled={isBusy}
           onPress={restore.start}
-        />
-        <TaskStatus
-          task={restore}
-          progressLabel="Restoring"
-          errorTitle="Nothing was changed"
         />
       </Section>
       <Section

@@ -32,8 +32,8 @@ export function describeRestore(
   currentCounts: RecordCounts,
 ): string {
   return [
+    'Everything on this phone is replaced, including photos, clips and settings. Nothing is merged.',
     `The backup (${formatDateTime(manifest.createdAt)}) has ${describeCounts(manifest.recordCounts)}.`,
     `This phone has ${describeCounts(currentCounts)}.`,
-    'Everything on this phone is replaced, including photos, clips and settings.',
   ].join('\n\n');
 }
