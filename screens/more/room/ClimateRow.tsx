@@ -13,6 +13,8 @@ import { formatQuantity } from '../../../text/formatNumber';
 import { capitalizeFirst } from '../../../text/formatText';
 import { FLAG_APPEARANCES } from './flagAppearance';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface ClimateRowProps {
   reading: ClimateReading;
   isPlaceVisible: boolean;
@@ -30,7 +32,7 @@ export function ClimateRow({
   const temperature = formatQuantity(
     reading.tempC,
     TEMPERATURE_SPECS[tempUnit].unit,
-  );
+  ).replace(' ', NO_BREAK_SPACE);
   const time = formatDateTime(reading.takenAt);
   return (
     <ListRow
