@@ -63,7 +63,7 @@ export const typography = {
   title: { fontFamily: fonts.medium, fontSize: 27, maxScale: 1.2 },
   heading: { fontFamily: fonts.medium, fontSize: 21, maxScale: 1.6 },
   meter: { fontFamily: fonts.semiBold, fontSize: 19, maxScale: 1.1 },
-  label: { fontFamily: fonts.medium, fontSize: 18, maxScale: 2 },
+  label: { fontFamily: fonts.medium, fontSize: 18, maxScale: 1.8 },
   button: { fontFamily: fonts.medium, fontSize: 17, maxScale: 1.6 },
   body: { fontFamily: fonts.regular, fontSize: 16, maxScale: 2 },
   mono: { fontFamily: fonts.monospace, fontSize: 15, maxScale: 2 },

@@ -6,6 +6,9 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+// Bounds long names, yet fits the app's own titles at the largest text size.
+const MAX_TITLE_LINE_COUNT = 6;
+
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   subtitle?: string;
@@ -28,7 +31,9 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color="accent" size={28} />}
       <View style={styles.texts}>
-        <Text variant="label">{title}</Text>
+        <Text variant="label" numberOfLines={MAX_TITLE_LINE_COUNT}>
+          {title}
+        </Text>
         {subtitle ? (
           <Text variant="caption" color="dim">
             {subtitle}
