@@ -27,6 +27,8 @@ export function buildReleaseBundle(
     '--dev=false',
     // The Gradle and Xcode builds also pass unminified code to hermesc.
     '--minify=false',
+    // Metro's cache is not invalidated by a change to babel.config.js.
+    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
