@@ -9,6 +9,7 @@ const SKIPPED_ATTACK_SECONDS = 0.16;
 // Each analysis of six strings takes three more hops, which must end by 0.7 s and 1.5 s.
 const FIRST_ANALYSIS_SECONDS = 0.52;
 const FINAL_ANALYSIS_SECONDS = 1.32;
+const LATE_DELAY_SECONDS = 0.3;
 const LATE_FRAME_SECONDS = 1;
 
 function countHeard(cents: StrumReading['cents']): number {
@@ -126,12 +127,13 @@ export class StrumTuner {
     if (breakSeconds === null) {
       return;
     }
-    yield* this.waitUntil(breakSeconds + LATE_FRAME_SECONDS, attack);
+    const startSeconds = breakSeconds + LATE_DELAY_SECONDS;
+    yield* this.waitUntil(startSeconds + LATE_FRAME_SECONDS, attack);
     const late =
       attack.endSeconds === null
-        ? yield* this.analyzeSince(breakSeconds, attack)
+        ? yield* this.analyzeSince(startSeconds, attack)
         : null;
-    if (late && countHeard(late.cents) > countHeard(cents)) {
+    if (late && countHeard(late.cents) >= countHeard(cents)) {
       this.showResult(late, 'final');
     }
   }
