@@ -1,5 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import PracticeScreen from '../../screens/practice/PracticeScreen';
 import { measureAmplitude } from '../support/measureAmplitude';
 import { buildInstrument } from '../support/records';
 import {
@@ -38,6 +39,16 @@ test('opens on the open C shape without an instrument', async () => {
   expect(getDiagram()).toHaveAccessibleName(
     'C, Shape 1 of 8. String 6: not played. String 5: fret 3 finger 3. String 4: fret 2 finger 2. String 3: open. String 2: fret 1 finger 1. String 1: open',
   );
+});
+
+test('the chord route parameter selects that chord and its bass', async () => {
+  await renderApp();
+  await openTab('Practice');
+  const { navigation } = screen.UNSAFE_getByType(PracticeScreen).props;
+  const chord = { root: 0, type: 'major', bass: 4 };
+  act(() => navigation.navigate('Fretboard', { chord }));
+  await flushUpdates();
+  expect(getDiagram()).toHaveAccessibleName(/^C\/E, Shape 1/);
 });
 
 test('changing the key resets to the first shape', async () => {
