@@ -1,6 +1,8 @@
+import { toPitchClass } from '../../theory/pitch';
 import { getNameKey, type ChordReading, type NamedSound } from './chordReading';
 import { nameNoteSet } from './noteSetNames';
-import { findNoteSets } from './noteSetSearch';
+import { findNoteSets, type NoteSet } from './noteSetSearch';
+import { LOW_E_MIDI } from './stringModel';
 
 interface Hypothesis {
   sound: NamedSound;
@@ -9,6 +11,9 @@ interface Hypothesis {
 
 // The prior cost of any one set of notes that has no name here, such as 7♯9.
 const UNNAMED_COST = 6;
+// A strum often catches the open low E under a shape that leaves that string out.
+const UNINTENDED_LOW_E_COST = 3;
+const MIN_SHAPE_NOTE_COUNT = 3;
 // Leaves room for errors outside the model, such as a string that never sounded.
 const MAX_CONFIDENCE = 0.98;
 // A major or minor chord whose third is muted by accident sounds the same as a power chord.
@@ -52,7 +57,8 @@ function selectBass(sameName: Hypothesis[]): NamedSound {
 
 /** The posterior probability of each note set that has a name. */
 function createHypotheses(levelsDb: Float64Array): Hypothesis[] {
-  const weighted = findNoteSets(levelsDb).map(({ notes, score }) => {
+  const noteSets = findNoteSets(levelsDb).flatMap(addVariantWithoutLowE);
+  const weighted = noteSets.map(({ notes, score }) => {
     const name = nameNoteSet(notes);
     return { name, weight: Math.exp(score - (name?.cost ?? UNNAMED_COST)) };
   });
@@ -60,6 +66,17 @@ function createHypotheses(levelsDb: Float64Array): Hypothesis[] {
   return weighted.flatMap(({ name, weight }) =>
     name ? { sound: name.sound, probability: weight / totalWeight } : [],
   );
+}
+
+function addVariantWithoutLowE(noteSet: NoteSet): NoteSet[] {
+  const [bassMidi, ...notes] = noteSet.notes;
+  const isLowEOutsideShape =
+    bassMidi === LOW_E_MIDI &&
+    notes.length >= MIN_SHAPE_NOTE_COUNT &&
+    notes.every(midi => toPitchClass(midi - LOW_E_MIDI) !== 0);
+  return isLowEOutsideShape
+    ? [noteSet, { notes, score: noteSet.score - UNINTENDED_LOW_E_COST }]
+    : [noteSet];
 }
 
 function getBassKey(sound: NamedSound): string {

@@ -35,7 +35,8 @@ const TYPES_WITH_OPTIONAL_FIFTH: ChordType[] = ['7', 'maj7', 'm7', '6', '9'];
 const PERFECT_FIFTH = 7;
 const OMITTED_FIFTH_COST = 2;
 const INVERSION_COST = 3;
-// Strumming one string too many puts the fifth under most open and barre triads.
+// Strumming one string too many puts the fifth under most shapes of these types.
+const TYPES_WITH_FIFTH_IN_BASS: ChordType[] = ['major', 'minor', '5'];
 const FIFTH_IN_BASS_COST = 1.5;
 
 const TEMPLATES_BY_MASK = indexTemplates();
@@ -75,10 +76,10 @@ function computeNameCost(template: ChordTemplate, bass: number): number {
   if (bass === root) {
     return cost;
   }
-  const isTriadOverFifth =
-    (type === 'major' || type === 'minor') &&
+  const isCommonInversion =
+    TYPES_WITH_FIFTH_IN_BASS.includes(type) &&
     bass === toPitchClass(root + PERFECT_FIFTH);
-  return cost + (isTriadOverFifth ? FIFTH_IN_BASS_COST : INVERSION_COST);
+  return cost + (isCommonInversion ? FIFTH_IN_BASS_COST : INVERSION_COST);
 }
 
 /** One bit per pitch class. */

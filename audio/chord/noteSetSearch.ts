@@ -2,6 +2,7 @@ import { SEMITONES_PER_OCTAVE } from '../../theory/pitch';
 import {
   createObservation,
   fitNote,
+  LOW_E_MIDI,
   TIMBRES,
   type NoteFit,
   type Observation,
@@ -25,12 +26,15 @@ const HIGHEST_MIDI = 88;
 // Below this, a fundamental may be inaudible while its partials are clear.
 const MISSING_FUNDAMENTAL_MIDI = 48;
 // Most chord tones lie between a guitar's low E and the eighth fret of its high E,
-// within two octaves of the bass. Peaks outside that are more often partials.
-const USUAL_LOWEST_MIDI = 40;
+// within two octaves of the bass, and above the bass pair no more than a minor
+// sixth apart. Peaks outside that are more often partials.
 const USUAL_HIGHEST_MIDI = 72;
 const USUAL_SPAN = 24;
+const USUAL_GAP = 8;
 const RANGE_COST_PER_SEMITONE = 0.3;
-const SPAN_COST_PER_SEMITONE = 0.75;
+// Squared, because each further semitone is one more fret of stretch.
+const SPAN_COST_PER_SQUARED_SEMITONE = 0.35;
+const GAP_COST_PER_SEMITONE = 0.4;
 const MAX_NOTE_COUNT = 8;
 const MIN_CANDIDATE_SCORE = -2;
 const MAX_CANDIDATE_COUNT = 30;
@@ -94,7 +98,7 @@ function extendBeam(beam: SearchState[], fit: NoteFit): SearchState[] {
 
 function scoreWithNote(state: SearchState, fit: NoteFit): number {
   const { notes, residualCosts } = state;
-  let score = state.score - fit.cost - computeRangeCost(fit.midi, notes[0]);
+  let score = state.score - fit.cost - computeVoicingCost(fit.midi, notes);
   for (const { midi, cost } of fit.partials) {
     if (cost < residualCosts[midi]) {
       score += residualCosts[midi] - cost;
@@ -103,13 +107,17 @@ function scoreWithNote(state: SearchState, fit: NoteFit): number {
   return score;
 }
 
-function computeRangeCost(midi: number, bassMidi: number | undefined): number {
-  if (bassMidi === undefined) {
-    return RANGE_COST_PER_SEMITONE * Math.max(0, USUAL_LOWEST_MIDI - midi);
+function computeVoicingCost(midi: number, lowerNotes: number[]): number {
+  if (lowerNotes.length === 0) {
+    return RANGE_COST_PER_SEMITONE * Math.max(0, LOW_E_MIDI - midi);
   }
+  const span = midi - lowerNotes[0];
+  const gap =
+    lowerNotes.length > 1 ? midi - lowerNotes[lowerNotes.length - 1] : 0;
   return (
     RANGE_COST_PER_SEMITONE * Math.max(0, midi - USUAL_HIGHEST_MIDI) +
-    SPAN_COST_PER_SEMITONE * Math.max(0, midi - bassMidi - USUAL_SPAN)
+    SPAN_COST_PER_SQUARED_SEMITONE * Math.max(0, span - USUAL_SPAN) ** 2 +
+    GAP_COST_PER_SEMITONE * Math.max(0, gap - USUAL_GAP)
   );
 }
 

@@ -21,6 +21,9 @@ export interface NoteFit {
   partials: { midi: number; cost: number }[];
 }
 
+/** A guitar's open sixth string in standard tuning. */
+export const LOW_E_MIDI = 40;
+
 /** A string rings clearly, is barely brushed, or is so dull that little but its fundamental sounds. */
 export const TIMBRES = [
   { levelDb: -2, slopeDbPerOctave: -4, cost: 1 },

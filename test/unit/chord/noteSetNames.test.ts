@@ -48,6 +48,14 @@ test('a seventh chord may omit its fifth', () => {
   expect(formatChord(nameVoicing('C3 E3 Bb3').chord, 'sharps')).toBe('C7');
 });
 
+test('a fifth in the bass costs a power chord no more than a triad', () => {
+  const [powerChordCost, triadCost] = [
+    [50, 57],
+    [50, 57, 66],
+  ].map(notes => nameNoteSet([45, ...notes]).cost - nameNoteSet(notes).cost);
+  expect(powerChordCost).toBe(triadCost);
+});
+
 test('octaves are named as their lowest note', () => {
   expect(nameVoicing('A2 A3')).toEqual({ kind: 'note', midi: 45 });
 });
