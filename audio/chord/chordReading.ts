@@ -31,3 +31,8 @@ export function getNameKey(sound: NamedSound | ChordReading): string {
       return sound.kind;
   }
 }
+
+/** True if only roots and fifths were heard, even where the name implies a third. */
+export function isThirdMissing({ chord, alternative }: NamedChord): boolean {
+  return chord.type === '5' || alternative?.type === '5';
+}

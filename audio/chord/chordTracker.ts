@@ -1,4 +1,5 @@
 import type { Peak } from '../tuner/peakFinder';
+import { BarreDetector } from './barreDetector';
 import { getNameKey, type ChordReading } from './chordReading';
 import { identifySound } from './identifySound';
 import { computeSemitoneSpectrum } from './semitoneSpectrum';
@@ -21,17 +22,22 @@ export class ChordTracker {
   private readonly a4Hz: number;
   private readonly gate: SoundGate;
   private readonly averager = new StrumAverager();
+  private readonly barreDetector: BarreDetector;
   private lastKey: string | null = null;
   private agreeingFrameCount = 0;
 
-  constructor(hopSeconds: number, a4Hz: number) {
+  constructor(rateHz: number, hopSeconds: number, a4Hz: number) {
     this.a4Hz = a4Hz;
     this.gate = new SoundGate(hopSeconds);
+    this.barreDetector = new BarreDetector(rateHz, a4Hz);
   }
 
-  /** Returns null when the frame gives no reason to change the last reading. */
-  addFrame(peaks: readonly Peak[]): ChordUpdate | null {
-    const reading = this.identifyFrame(peaks);
+  /**
+   * `history` holds the frame's samples and those just before it. Returns null
+   * when the frame gives no reason to change the last reading.
+   */
+  addFrame(peaks: readonly Peak[], history: Float64Array): ChordUpdate | null {
+    const reading = this.identifyFrame(peaks, history);
     const key = reading && getNameKey(reading);
     this.agreeingFrameCount =
       key === this.lastKey ? this.agreeingFrameCount + 1 : 1;
@@ -45,8 +51,11 @@ export class ChordTracker {
     return isStable || isConfident ? { reading, isStable } : null;
   }
 
-  private identifyFrame(framePeaks: readonly Peak[]): ChordReading | null {
-    const { gate, averager, a4Hz } = this;
+  private identifyFrame(
+    framePeaks: readonly Peak[],
+    history: Float64Array,
+  ): ChordReading | null {
+    const { gate, averager, barreDetector, a4Hz } = this;
     const peaks = gate.filterPeaks(framePeaks);
     if (!peaks) {
       averager.reset();
@@ -55,6 +64,11 @@ export class ChordTracker {
     const { isOnset } = averager.addSpectrum(
       computeSemitoneSpectrum(peaks, a4Hz),
     );
-    return isOnset ? null : identifySound(averager.computeLevelsDb());
+    if (isOnset) {
+      barreDetector.setAttack(history);
+      return null;
+    }
+    const levelsDb = averager.computeLevelsDb();
+    return barreDetector.refineReading(identifySound(levelsDb), levelsDb);
   }
 }

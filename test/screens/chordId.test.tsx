@@ -86,6 +86,16 @@ test('says that a power chord has no third', async () => {
   expect(screen.getByText(/no third heard/)).toBeOnTheScreen();
 });
 
+test('says that the third of a muted barre chord was not heard', async () => {
+  const { audioSource } = await startListening();
+  const track = generateChords(['G2 D3 G3 D4 G4'], {
+    sampleRateHz: SAMPLE_RATE_HZ,
+    stringDelaySeconds: 0.045,
+  });
+  act(() => audioSource.feed(track));
+  expect(screen.getByText(/also G5 · no third heard$/)).toBeOnTheScreen();
+});
+
 test('an unknown chord replaces the previous name with a dash', async () => {
   const { playChords } = await startListening();
   await playChords(D_MAJOR, 'C3 C#3 F#3 G3 D4');

@@ -12,8 +12,8 @@ import { ReadingHeadline } from './ReadingHeadline';
 import { RecentChords } from './RecentChords';
 import { useChordId } from './useChordId';
 
-const HELP =
-  'Strum and let the chord ring. Chord ID names the notes it hears, so a muted string can change the name. The lowest note decides between chords with the same notes, and follows a slash when it isn’t the root. The shape is one way to play the chord in your tuning, and may not be the one you’re holding.';
+const HELP_TEXT =
+  'Strum with a clean tone and let the chord ring: distortion adds notes you didn’t play. A muted string can change the name, so if a barre chord shows “no third heard”, check that every string rings. The lowest note decides between chords with the same notes, and follows a slash when it isn’t the root. The shape is one way to play the chord in your tuning, and may not be the one you’re holding.';
 
 export default function ChordIdScreen() {
   const {
@@ -47,7 +47,7 @@ export default function ChordIdScreen() {
     </>
   );
   return (
-    <Screen title="Chord ID" help={HELP} footer={footer}>
+    <Screen title="Chord ID" help={HELP_TEXT} footer={footer}>
       <MicrophoneNotice
         microphone={microphone}
         purpose="Chord ID listens to your guitar to name the chord you play."

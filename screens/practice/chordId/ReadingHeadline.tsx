@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import type { ChordReading } from '../../../audio/chord/chordReading';
+import {
+  isThirdMissing,
+  type ChordReading,
+} from '../../../audio/chord/chordReading';
 import { useSettings } from '../../../contexts/settings';
 import { Text } from '../../../controls/Text';
 import { useLayoutSize } from '../../../controls/useLayoutSize';
@@ -61,7 +64,7 @@ function describeReading(reading: ChordReading, accidentals: Accidentals) {
   if (reading.alternative) {
     details.push(`also ${formatChord(reading.alternative, accidentals)}`);
   }
-  if (reading.chord.type === '5') {
+  if (isThirdMissing(reading)) {
     details.push('no third heard');
   }
   return {

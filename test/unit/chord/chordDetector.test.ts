@@ -34,6 +34,12 @@ const FIFTH_STRING_VOICINGS = {
   add9: [0, 4, 7, 14, 16],
 };
 
+function buildVoicing(rootMidi: number, type: string) {
+  return FIFTH_STRING_VOICINGS[type]
+    .map(interval => midiToNote(rootMidi + interval))
+    .join(' ');
+}
+
 function generateTrack(voicings: string[], options = {}) {
   const track = generateChords(voicings, {
     sampleRateHz: SAMPLE_RATE_HZ,
@@ -74,9 +80,7 @@ describe('chords', () => {
     type => {
       fc.assert(
         fc.property(fc.integer({ min: 45, max: 56 }), rootMidi => {
-          const voicing = FIFTH_STRING_VOICINGS[type]
-            .map(interval => midiToNote(rootMidi + interval))
-            .join(' ');
+          const voicing = buildVoicing(rootMidi, type);
           const { reading } = collectUpdates(generateTrack([voicing])).at(-1);
           const root = toPitchClass(rootMidi);
           expect(reading.chord).toEqual({ root, type, bass: root });
@@ -91,6 +95,7 @@ describe('chords', () => {
     ['C6', 'C3 G3 C4 E4 A4'],
     ['D/F♯', 'F#2 A2 D3 A3 D4 F#4'],
     ['C/G', 'G2 C3 E3 G3 C4 E4'],
+    ['C/E', 'E2 C3 E3 G3 C4 E4'],
     ['G/B', 'B2 D3 G3 D4 G4'],
   ])('names %s from its bass note', (name, voicing) => {
     expect(detectNames(generateTrack([voicing]))).toEqual([name]);
@@ -98,6 +103,16 @@ describe('chords', () => {
 
   test('does not take the partials of a power chord for a third', () => {
     expect(detectNames(generateTrack(['A2 E3 A3']))).toEqual(['A5']);
+  });
+
+  test('leaves an open low E out of a chord that has no E', () => {
+    const track = generateTrack(['E2 A2 D3 A3 D4 F4']);
+    expect(detectNames(track)).toEqual(['Dm/A']);
+  });
+
+  test('keeps an open low E that is the root', () => {
+    const track = generateTrack(['E2 B2 D3 G3 B3 G4']);
+    expect(detectNames(track)).toEqual(['Em7']);
   });
 
   test('names a triad of pure tones', () => {
@@ -117,6 +132,48 @@ describe('chords', () => {
         collectUpdates(generateTrack([voicing])).at(-1).reading.confidence,
     );
     expect(masked).toBeLessThan(clear - 0.05);
+  });
+});
+
+describe('chords with no third', () => {
+  const MUTED_BARRE = 'G2 D3 G3 D4 G4';
+  const POWER_CHORD = 'G2 D3 G3';
+  const SLOW_STRUM = { stringDelaySeconds: 0.045 };
+
+  test('names a barre minor when its top string enters late', () => {
+    const track = generateTrack([MUTED_BARRE], SLOW_STRUM);
+    expect(detectNames(track)).toEqual(['Gm']);
+  });
+
+  test('caps the confidence of an inferred third at 0.6', () => {
+    const track = generateTrack([MUTED_BARRE], SLOW_STRUM);
+    const { reading } = collectUpdates(track).at(-1);
+    expect(reading.confidence).toBeLessThanOrEqual(0.6);
+  });
+
+  test('judges each strum by its own attack', () => {
+    const track = generateTrack([MUTED_BARRE, POWER_CHORD], {
+      ...SLOW_STRUM,
+      startSeconds: 0.6,
+      durationSeconds: 2,
+    });
+    expect(detectNames(track)).toEqual(['Gm', 'G5']);
+  });
+
+  test('property: a power chord keeps its name at any strum speed and direction', () => {
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 40, max: 52 }),
+        fc.integer({ min: -50, max: 50 }),
+        (rootMidi, stringDelayMs) => {
+          const track = generateTrack([buildVoicing(rootMidi, '5')], {
+            stringDelaySeconds: stringDelayMs / 1000,
+          });
+          expect(collectUpdates(track).at(-1).reading.chord.type).toBe('5');
+        },
+      ),
+      { seed: 1, numRuns: 25 },
+    );
   });
 });
 
