@@ -30,6 +30,11 @@ test('strummed chords lead to their names, a diagram and a scale on the Fretboar
   ).toContainText(['D/F♯', 'Am7']);
   await app.expectAccessible();
 
+  await app.pressButton('Add to a session');
+  await expect(app.getText('No sessions yet')).toBeVisible();
+  await app.expectAccessible();
+  await app.pressButton('Back');
+
   await app.pressButton(/A Dorian/);
   await expect(page.getByRole('img', { name: /^A Dorian/ })).toBeVisible();
 });
