@@ -233,3 +233,36 @@ test.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+describe.each([
+  { kind: 'audio', buttonLabel: 'Show all 5 clips', itemLabel: 'Play Clip' },
+  { kind: 'photo', buttonLabel: 'Show all 5 photos', itemLabel: 'Open Photo' },
+])('five $kind attachments', ({ kind, buttonLabel, itemLabel }) => {
+  async function openSong() {
+    const attachments = Array.from({ length: 5 }, (_, index) => ({
+      id: `attachment-${index}`,
+      sessionId: SONG.id,
+      kind,
+      fileName: `attachment-${index}.bin`,
+      durationS: null,
+      createdAt: index,
+    }));
+    await openSessions({ records: { sessions: [SONG], attachments } });
+    await pressButton(/Last train/);
+  }
+
+  test('only the newest render initially', async () => {
+    await openSong();
+
+    expect(screen.getByLabelText(`${itemLabel} 5`)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(`${itemLabel} 1`)).toBeNull();
+  });
+
+  test('the oldest renders on request', async () => {
+    await openSong();
+
+    await pressButton(buttonLabel);
+
+    expect(screen.getByLabelText(`${itemLabel} 1`)).toBeOnTheScreen();
+  });
+});

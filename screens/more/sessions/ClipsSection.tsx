@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { useAttachments } from '../../../contexts/queries/attachments';
 import { usePlayback } from '../../../contexts/usePlayback';
 import { Section } from '../../../controls/Section';
+import { AttachmentList } from './AttachmentList';
 import { ClipRow } from './ClipRow';
 
 export function ClipsSection({
@@ -32,8 +32,10 @@ export function ClipsSection({
   }
   return (
     <Section title="Clips">
-      <View>
-        {clips.map((clip, index) => (
+      <AttachmentList
+        attachments={clips}
+        noun="clip"
+        renderAttachment={(clip, index) => (
           <ClipRow
             key={clip.id}
             clip={clip}
@@ -43,8 +45,8 @@ export function ClipsSection({
             onPlay={uri => playClip(clip.id, uri)}
             onStop={stop}
           />
-        ))}
-      </View>
+        )}
+      />
     </Section>
   );
 }

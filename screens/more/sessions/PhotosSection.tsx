@@ -9,13 +9,13 @@ import { usePalette } from '../../../contexts/theme';
 import { useConfirm } from '../../../controls/ConfirmProvider';
 import { IconButton } from '../../../controls/IconButton';
 import { PhotoButtons } from '../../../controls/PhotoButtons';
-import { Row } from '../../../controls/Row';
 import { Section } from '../../../controls/Section';
 import { StoredPhoto } from '../../../controls/StoredPhoto';
 import { Touchable } from '../../../controls/Touchable';
 import type { Attachment } from '../../../model/attachment';
 import { getMediaPath } from '../../../services/media';
-import { sizes } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
+import { AttachmentList } from './AttachmentList';
 import { PhotoViewer } from './PhotoViewer';
 
 function Thumbnail({ photo, name }: { photo: Attachment; name: string }) {
@@ -71,15 +71,18 @@ export function PhotosSection({ sessionId }: { sessionId: string }) {
   return (
     <Section title="Photos">
       {photos.length > 0 && (
-        <Row wrap style={styles.grid}>
-          {photos.map((photo, index) => (
+        <AttachmentList
+          attachments={photos}
+          noun="photo"
+          style={styles.grid}
+          renderAttachment={(photo, index) => (
             <Thumbnail
               key={photo.id}
               photo={photo}
               name={`Photo ${index + 1}`}
             />
-          ))}
-        </Row>
+          )}
+        />
       )}
       <PhotoButtons
         reason="Adding a photo needs this access. The rest of the session works without it."
@@ -90,7 +93,12 @@ export function PhotosSection({ sessionId }: { sessionId: string }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { justifyContent: 'space-between', columnGap: 0 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
   thumbnail: { width: '49%' },
   image: { aspectRatio: 1 },
   deleteButton: {
