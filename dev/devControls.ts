@@ -23,7 +23,7 @@ export function createDevControls(services: Services, audio: BrowserAudio) {
   };
 }
 
-export type DevControls = ReturnType<typeof createDevControls>;
+type DevControls = ReturnType<typeof createDevControls>;
 
 declare global {
   interface Window {

@@ -1,7 +1,7 @@
 import type { CannedAiMode } from './cannedAiClient';
 
 /** The device conditions that the panel and the browser tests control. */
-export interface Simulation {
+interface Simulation {
   isMicrophoneDenied: boolean;
   isCameraDenied: boolean;
   isPhotoLibraryDenied: boolean;

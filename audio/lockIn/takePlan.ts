@@ -14,7 +14,7 @@ import {
 import type { PitchedClick } from './clickDetector';
 
 export const TAKE_METER: Meter = '4/4';
-export const TAKE_BEATS_PER_BAR = getBeatsPerBar(TAKE_METER);
+const TAKE_BEATS_PER_BAR = getBeatsPerBar(TAKE_METER);
 export const TAKE_BAR_COUNTS = [4, 8, 16, 32] as const;
 
 /**

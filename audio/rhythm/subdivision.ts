@@ -14,7 +14,7 @@ export const SUBDIVISIONS = [
 export type Subdivision = (typeof SUBDIVISIONS)[number];
 
 /** One cycle of a subdivision on a grid of equal pulses. */
-export interface PulsePattern {
+interface PulsePattern {
   readonly pulsesPerBeat: number;
   /** The sound of each pulse in the cycle; null is a rest. */
   readonly pulses: readonly (ClickSound | null)[];

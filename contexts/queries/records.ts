@@ -45,8 +45,8 @@ export function useDatabaseMutation<Input, Result>(
 ) {
   const database = useDatabase();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (input: Input) => runMutation(database, input),
+  return useMutation<Result, Error, Input>({
+    mutationFn: input => runMutation(database, input),
     onError: showWriteErrorToast,
     onSettled: () =>
       Promise.all(

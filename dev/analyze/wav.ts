@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { WaveFile } from 'wavefile';
 import { z } from 'zod';
 
-export interface Recording {
+interface Recording {
   samples: Float32Array;
   sampleRateHz: number;
 }

@@ -1,5 +1,5 @@
 /** Returns a uniform value in (0, 1) on each call. */
-export type Random = () => number;
+type Random = () => number;
 
 // The Park-Miller generator: every product is exact in a double.
 const MODULUS = 2147483647;

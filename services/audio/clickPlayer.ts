@@ -14,7 +14,7 @@ const LOOKAHEAD_S = 1.5;
 /** A beat due sooner than this cannot be replaced in time. */
 const SCHEDULING_MARGIN_S = 0.03;
 
-export interface ClickPlayerOptions {
+interface ClickPlayerOptions {
   /** Called from an audio event as each beat starts. */
   onBeat?(beat: Beat): void;
   /** Continues the bar count and ramp from this beat of an earlier player. */

@@ -83,12 +83,12 @@ export function createFakeAudioSource(
   };
 }
 
-export interface ScheduledSound {
+interface ScheduledSound {
   samples: Float32Array;
   startFrame: number;
 }
 
-export interface FakeAudioOutput extends AudioOutput {
+interface FakeAudioOutput extends AudioOutput {
   /** The argument of every `play` call. A URI plays for 2 seconds. */
   readonly playedSounds: Sound[];
   /** Every sound that has started or is still due to, in scheduling order. */

@@ -20,3 +20,14 @@ require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   setInterval,
   clearInterval,
 });
+
+// VirtualizedList renders further rows from its own timer, which can fire between act() calls.
+const logError = console.error;
+console.error = (message, ...args) => {
+  const isListTimerWarning =
+    String(message).includes('not wrapped in act') &&
+    args[0] === 'VirtualizedList';
+  if (!isListTimerWarning) {
+    logError(message, ...args);
+  }
+};
