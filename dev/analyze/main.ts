@@ -14,7 +14,7 @@ const HANDLERS: Partial<Record<string, (job: Job) => object>> = {
   lockin: analyzeLockIn,
 };
 
-function answerJob(line: string): object {
+function processJob(line: string): object {
   const job = jobSchema.parse(JSON.parse(line));
   const handler = HANDLERS[job.mode];
   if (!handler) {
@@ -27,6 +27,6 @@ function answerJob(line: string): object {
 
 createInterface({ input: process.stdin }).on('line', line => {
   if (line.trim()) {
-    console.log(JSON.stringify(answerJob(line)));
+    console.log(JSON.stringify(processJob(line)));
   }
 });

@@ -22,7 +22,7 @@ export function MessageList({
   const viewportHeight = useRef(Infinity);
 
   /** Scrolls to the end, or to the first line of a reply that is taller than the viewport. */
-  function revealNewestMessage(messageHeight: number) {
+  function scrollToNewestMessage(messageHeight: number) {
     const overflow = messageHeight + 2 * spacing.lg - viewportHeight.current;
     list.current?.scrollToOffset({
       offset: messages[0].role === 'assistant' ? Math.max(0, overflow) : 0,
@@ -45,7 +45,7 @@ export function MessageList({
           onLayout={
             index === 0
               ? ({ nativeEvent }) =>
-                  revealNewestMessage(nativeEvent.layout.height)
+                  scrollToNewestMessage(nativeEvent.layout.height)
               : undefined
           }
         >
