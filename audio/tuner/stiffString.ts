@@ -47,6 +47,18 @@ export function computeScatterVariance(harmonic: number): number {
   return (BRIDGE_SCATTER_CENTS / harmonic) ** 2 + MIN_SCATTER_CENTS ** 2;
 }
 
+const BODY_SHIFT_CENTS = 5;
+const BODY_SHIFT_CUTOFF_HZ = 150;
+
+/**
+ * The variance, in cents², that an acoustic body adds to the scatter. Its air
+ * resonance, near 100 Hz, can shift a partial beside it by 10 cents or more.
+ */
+export function computeBodyShiftVariance(frequencyHz: number): number {
+  const attenuation = 1 + (frequencyHz / BODY_SHIFT_CUTOFF_HZ) ** 4;
+  return (BODY_SHIFT_CENTS / attenuation) ** 2;
+}
+
 export function predictCents(string: StiffString, harmonic: number): number {
   return string.offset + string.stretch * harmonic * harmonic;
 }

@@ -17,7 +17,7 @@ export function getFrequencies(notes: string): number[] {
 
 export const STANDARD_HZ = getFrequencies('E2 A2 D3 G3 B3 E4');
 
-export function toSampleIndex(timeSeconds: number): number {
+function toSampleIndex(timeSeconds: number): number {
   return Math.round(timeSeconds * SAMPLE_RATE_HZ);
 }
 

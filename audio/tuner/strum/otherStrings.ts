@@ -1,7 +1,6 @@
 import { computeCents, shiftByCents } from '../../../theory/pitch';
 import { computePeakVariance, convertSpanToCents } from '../partials';
 import {
-  computeScatterVariance,
   MAX_OFFSET_CENTS,
   predictCents,
   predictVariance,
@@ -24,7 +23,7 @@ const MISSED_PARTIAL_GAIN = 0.1;
 // Sum tones of lower partials ("phantom partials") have as little as a quarter of the stretch.
 const PHANTOM_STRETCH_RATIO = 0.25;
 // Phantoms and the string's second plane of vibration put weaker peaks beside a partial.
-const SIDE_PEAK_PROBABILITY = 0.4;
+const SIDE_PEAK_PROBABILITY = 0.6;
 const SIDE_PEAK_POWER_RATIO = 0.15;
 // In resolution steps.
 const SIDE_PEAK_SPREAD = 1.3;
@@ -89,15 +88,15 @@ export class OtherStrings {
     const otherPower = assignedPower + this.nearbyPowers[peakIndex];
     // A peak stronger than expected may owe the excess to either string.
     const excess = Math.sqrt(peak.power / (otherPower + partial.typicalPower));
+    const detectionOdds =
+      (1 - partial.missProbability) / partial.missProbability;
     return {
       partial,
       peak,
       peakIndex,
       cents: computeCents(peak.frequencyHz, partial.nominalHz),
       variance: computePeakVariance(peak, resolutionHz, otherPower * excess),
-      evidence: Math.log(
-        densityWith / (densityWithout * partial.missProbability),
-      ),
+      evidence: Math.log((detectionOdds * densityWith) / densityWithout),
       isShared: this.isExplained(peakIndex),
     };
   }
@@ -134,7 +133,7 @@ export class OtherStrings {
 
   private addSidePeaks(
     string: StiffString,
-    { harmonic, nominalHz }: ExpectedPartial,
+    { harmonic, nominalHz, scatterVariance }: ExpectedPartial,
     power: number,
     assignedIndex: number | null,
   ): void {
@@ -146,7 +145,7 @@ export class OtherStrings {
     const centsPerHz = convertSpanToCents(1, centerHz);
     const spreadCents = Math.sqrt(
       predictVariance(string, harmonic) +
-        computeScatterVariance(harmonic) +
+        scatterVariance +
         phantomRadiusCents ** 2 +
         (SIDE_PEAK_SPREAD * resolutionHz * centsPerHz) ** 2,
     );

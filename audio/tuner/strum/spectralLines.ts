@@ -1,4 +1,4 @@
-export interface SpectralLine {
+interface SpectralLine {
   frequencyHz: number;
   power: number;
 }

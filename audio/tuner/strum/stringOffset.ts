@@ -4,7 +4,6 @@ import {
   type PartialPitch,
 } from '../partials';
 import {
-  computeScatterVariance,
   predictCents,
   predictVariance,
   type StiffString,
@@ -19,11 +18,15 @@ const VARIANCE_FLOOR = 0.1;
 /** A partial's own peak where that is clean, and the string's curve where it is merged with another. */
 function estimatePartial(
   string: StiffString,
-  { partial: { harmonic }, peak, cents, variance }: Observation,
+  {
+    partial: { harmonic, scatterVariance },
+    peak,
+    cents,
+    variance,
+  }: Observation,
 ): PartialPitch {
   const curveCents = predictCents(string, harmonic);
-  const curveVariance =
-    predictVariance(string, harmonic) + computeScatterVariance(harmonic);
+  const curveVariance = predictVariance(string, harmonic) + scatterVariance;
   const gain = curveVariance / (curveVariance + variance);
   return {
     frequencyHz: peak.frequencyHz,
@@ -34,12 +37,22 @@ function estimatePartial(
   };
 }
 
+// Above a string's highest unshared partial, its curve may follow the peaks of other strings.
+function findMaxPitchHarmonic(observations: readonly Observation[]): number {
+  const lastUnshared = observations.filter(({ isShared }) => !isShared).pop();
+  return Math.min(
+    PITCH_PARTIAL_COUNT,
+    lastUnshared?.partial.harmonic ?? Infinity,
+  );
+}
+
 export function computeOffsetCents({
   string,
   observations,
 }: StringFit): number {
+  const maxHarmonic = findMaxPitchHarmonic(observations);
   const partials = observations
-    .filter(({ partial }) => partial.harmonic <= PITCH_PARTIAL_COUNT)
+    .filter(({ partial }) => partial.harmonic <= maxHarmonic)
     .map(observation => estimatePartial(string, observation));
   return combinePartials(partials, VARIANCE_FLOOR).cents;
 }

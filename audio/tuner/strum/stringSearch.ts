@@ -1,7 +1,6 @@
 import { shiftByCents } from '../../../theory/pitch';
 import type { OtherStrings } from './otherStrings';
 import {
-  computeScatterVariance,
   MAX_OFFSET_CENTS,
   predictCents,
   predictVariance,
@@ -13,7 +12,7 @@ import type { ExpectedPartial, StrumSpectrum } from './strumSpectrum';
 
 type Beam = readonly StringFit[];
 
-const BEAM_WIDTH = 3;
+const BEAM_WIDTH = 4;
 // A fit this far behind the best does not catch up.
 const BEAM_SCORE_RANGE = 12;
 const MAX_DEVIATIONS = 3.5;
@@ -22,15 +21,18 @@ const MAX_SEARCH_CENTS = MAX_OFFSET_CENTS + 8;
 const MAX_LOWEST_HARMONIC = 3;
 // Stiffness only sharpens partials; this much the other way is measurement error.
 const MIN_STRETCH = -0.03;
+// Damping grows with frequency, so a worn string loses every partial above some cutoff.
+// That is one event with this log-probability, not a run of independent misses.
+const CUTOFF_SCORE = Math.log(1 / 20);
+const MIN_CUTOFF_HARMONIC = 6;
 
 /** The indices of the peaks close to where some fit predicts `partial`. */
 function findCandidatePeaks(
   { lines, resolutionHz }: StrumSpectrum,
   beams: readonly Beam[],
-  { harmonic, nominalHz }: ExpectedPartial,
+  { harmonic, nominalHz, scatterVariance }: ExpectedPartial,
 ): number[] {
   const indices: number[] = [];
-  const scatterVariance = computeScatterVariance(harmonic);
   for (const beam of beams) {
     for (const { string } of beam) {
       const cents = predictCents(string, harmonic);
@@ -73,8 +75,8 @@ function scoreExtension(
 
 // Only the best fit through each peak survives, which keeps the beam diverse.
 function extendBestFit(beam: Beam, observation: Observation): StringFit | null {
-  const { harmonic } = observation.partial;
-  const variance = computeScatterVariance(harmonic) + observation.variance;
+  const { harmonic, scatterVariance } = observation.partial;
+  const variance = scatterVariance + observation.variance;
   let bestFit: StringFit | null = null;
   let bestScore = -Infinity;
   for (const fit of beam) {
@@ -129,6 +131,20 @@ function compareScores(a: StringFit, b: StringFit): number {
   return b.score - a.score;
 }
 
+/** The best fit of each beam, with the `missScore` of its remaining partials replaced by a cutoff. */
+function listCutoffFits(
+  beams: readonly Beam[],
+  missScore: number,
+): StringFit[] {
+  return beams
+    .filter(beam => beam.length > 0)
+    .map(([{ string, observations, score }]) => ({
+      string,
+      observations,
+      score: score - missScore + CUTOFF_SCORE,
+    }));
+}
+
 /** Beam search, from the fundamental up, for the stiff string that best explains what `others` do not. */
 export function searchString(
   spectrum: StrumSpectrum,
@@ -137,18 +153,23 @@ export function searchString(
 ): StringFit | undefined {
   const partials = spectrum.partialsByString[stringIndex];
   // Every fit starts with all partials missed, and each observation cancels its own miss.
-  const missScore = partials.reduce(
+  let missScore = partials.reduce(
     (sum, partial) => sum + Math.log(partial.missProbability),
     0,
   );
   let beams: Beam[] = STRING_PRIORS.map(({ string, probability }) => [
     { string, observations: [], score: missScore + Math.log(probability) },
   ]);
+  const cutoffFits: StringFit[] = [];
   for (const partial of partials) {
     const observations = findCandidatePeaks(spectrum, beams, partial).map(
       index => others.observePeak(index, partial),
     );
     beams = beams.map(beam => extendBeam(beam, observations, partial.harmonic));
+    missScore -= Math.log(partial.missProbability);
+    if (partial.harmonic >= MIN_CUTOFF_HARMONIC && missScore < CUTOFF_SCORE) {
+      cutoffFits.push(...listCutoffFits(beams, missScore));
+    }
   }
-  return beams.flat().sort(compareScores)[0];
+  return beams.flat().concat(cutoffFits).sort(compareScores)[0];
 }

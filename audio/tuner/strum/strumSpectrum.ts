@@ -1,5 +1,9 @@
 import { computeIdealPower, convertSpanToCents } from '../partials';
 import { BANDWIDTH_HZ, MIN_SIGNAL_TO_NOISE, type Peak } from '../peakFinder';
+import {
+  computeBodyShiftVariance,
+  computeScatterVariance,
+} from '../stiffString';
 import { SpectralLines } from './spectralLines';
 
 /** What one partial of one string would look like if the string sounded. */
@@ -10,6 +14,8 @@ export interface ExpectedPartial {
   typicalPower: number;
   /** The probability that the partial leaves no peak. */
   missProbability: number;
+  /** The variance, in cents², of the partial about its string's curve. */
+  scatterVariance: number;
 }
 
 /** The peaks of one frame, with what the tuning predicts for them. */
@@ -29,7 +35,7 @@ const MEDIAN_TO_MEAN_POWER = 0.4;
 // Each step up the series makes a partial likelier to be damped or to have a node at the pick.
 const SURVIVAL_PER_HARMONIC = 0.96;
 // For a stray peak as strong as its whole band; weaker ones are more common.
-const STRAY_DENSITY_PER_HZ = 3e-5;
+const STRAY_DENSITY_PER_HZ = 5e-5;
 const MIN_BAND_TO_NOISE = 1000;
 
 function listIdealLines(targetHz: number) {
@@ -85,6 +91,9 @@ export function createStrumSpectrum(
         typicalPower,
         missProbability:
           1 - SURVIVAL_PER_HARMONIC ** (index + 1) * detectProbability,
+        scatterVariance:
+          computeScatterVariance(index + 1) +
+          computeBodyShiftVariance(frequencyHz),
       };
     }),
   );
