@@ -39,7 +39,7 @@ const MIN_PROBE_POWER_RATIO = 0.03;
 const SAME_NOTE_CENTS = 50;
 const MIN_CORRECTION_POWER_RATIO = 0.6;
 // A high floor keeps the weights, and so the reading, steady while partials decay.
-const VARIANCE_FLOOR = 4;
+const VARIANCE_FLOOR = 25;
 // A larger step between frames is checked for a break in the waveform.
 const MAX_STEADY_STEP_CENTS = 0.5;
 // A note ends when noise makes it this imprecise, in cents² and relative to its best.

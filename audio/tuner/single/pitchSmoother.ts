@@ -2,12 +2,11 @@ import { clamp, computeMean } from '../../statistics';
 import type { PitchEstimate } from '../partials';
 
 const LONG_FRAME_COUNT = 30;
-const MEDIUM_FRAME_COUNT = 8;
+const MEDIUM_FRAME_COUNT = 10;
 const SHORT_FRAME_COUNT = 5;
 // The long mean may correct the medium one only by its noise, which is this much of one frame's.
 const MEDIUM_NOISE_RATIO = 0.15;
 // How far the medium mean may trail the short one, and the result the latest frame.
-const MAX_DRIFT_CENTS = 0.2;
 const MAX_LAG_CENTS = 0.5;
 // Under vibrato or beats the latest frame is the worse guide, so movement allows more lag.
 const LAG_PER_MOVEMENT = 3;
@@ -42,7 +41,7 @@ export class PitchSmoother {
     const meanCents = clampAround(
       denoisedCents,
       computeMean(latestCents),
-      MAX_DRIFT_CENTS + noiseCents,
+      MAX_LAG_CENTS + noiseCents,
     );
     const rangeCents = Math.max(...latestCents) - Math.min(...latestCents);
     return {
