@@ -25,6 +25,33 @@ export function useConfirm(): RequestConfirmation {
   return useRequiredContext(ConfirmContext, 'ConfirmContext');
 }
 
+export interface Deletion {
+  /** Such as "Delete pedal". It is also the dialog's question. */
+  label: string;
+  /** Tells the player what the deletion removes. */
+  message: string;
+  onDelete(): void;
+}
+
+/** The returned function calls `onDelete` only if the player confirms. */
+export function useConfirmDeletion() {
+  const requestConfirmation = useConfirm();
+  return async function confirmDeletion({
+    label,
+    message,
+    onDelete,
+  }: Deletion) {
+    const isConfirmed = await requestConfirmation({
+      title: `${label}?`,
+      message,
+      confirmLabel: 'Delete',
+    });
+    if (isConfirmed) {
+      onDelete();
+    }
+  };
+}
+
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const requestConfirmation = useCallback<RequestConfirmation>(

@@ -1,43 +1,21 @@
 import { Button } from './Button';
-import { useConfirm } from './ConfirmProvider';
+import { useConfirmDeletion, type Deletion } from './ConfirmProvider';
 
-interface DeleteButtonProps {
-  /** Such as "Delete pedal". It is also the dialog's question. */
-  label: string;
-  /** Tells the player what the deletion removes. */
-  message: string;
-  onDelete(): void;
+interface DeleteButtonProps extends Deletion {
   disabled?: boolean;
 }
 
 /** A destructive button that asks first. */
-export function DeleteButton({
-  label,
-  message,
-  onDelete,
-  disabled,
-}: DeleteButtonProps) {
-  const requestConfirmation = useConfirm();
-
-  async function confirmDeletion() {
-    if (
-      await requestConfirmation({
-        title: `${label}?`,
-        message,
-        confirmLabel: 'Delete',
-      })
-    ) {
-      onDelete();
-    }
-  }
+export function DeleteButton({ disabled, ...deletion }: DeleteButtonProps) {
+  const confirmDeletion = useConfirmDeletion();
 
   return (
     <Button
       type="destructive"
       icon="delete-outline"
-      label={label}
+      label={deletion.label}
       disabled={disabled}
-      onPress={confirmDeletion}
+      onPress={() => confirmDeletion(deletion)}
     />
   );
 }

@@ -1,13 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { createPageLoader, type PagingState } from '../contexts/queries/paging';
 import { spacing } from '../theme';
 import { QueryView, type QueryState } from './QueryView';
-
-interface PagingState {
-  hasNextPage?: boolean;
-  isFetching?: boolean;
-  fetchNextPage?(): unknown;
-}
 
 interface RecordListProps<Item> {
   query: QueryState<Item[]> & PagingState;
@@ -24,14 +19,7 @@ export function RecordList<Item extends { id: string }>({
   header,
   emptyState,
 }: RecordListProps<Item>) {
-  const { hasNextPage, isFetching, fetchNextPage } = query;
-
-  function loadNextPage() {
-    if (hasNextPage && !isFetching) {
-      fetchNextPage?.();
-    }
-  }
-
+  const loadNextPage = createPageLoader(query);
   return (
     <QueryView query={query}>
       {items => (

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useChatMessages, useRemoveThread } from '../../contexts/queries/chats';
+import { createPageLoader } from '../../contexts/queries/paging';
 import { useChatSender } from '../../contexts/useChatSender';
-import { useConfirm } from '../../controls/ConfirmProvider';
+import { useConfirmDeletion } from '../../controls/ConfirmProvider';
 import { IconButton } from '../../controls/IconButton';
 import { QueryView } from '../../controls/QueryView';
 import { Screen } from '../../controls/Screen';
@@ -26,7 +27,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const summary = useSummaryAttachment(kind, contextId);
   const sender = useChatSender({ id: threadId, kind, contextId });
   const removal = useRemoveThread();
-  const requestConfirmation = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const hasTypedText = text.trim() !== '' && text !== draftText;
   const closeScreen = useDiscardGuard(
     !isChoosingPhoto && (hasTypedText || photo !== null),
@@ -45,21 +46,12 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
     setIsChoosingPhoto(false);
   }
 
-  function loadOlderMessages() {
-    if (messagesQuery.hasNextPage && !messagesQuery.isFetching) {
-      messagesQuery.fetchNextPage();
-    }
-  }
-
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete chat?',
+  function requestChatDeletion() {
+    confirmDeletion({
+      label: 'Delete chat',
       message: 'Its messages and attachments are removed from this phone.',
-      confirmLabel: 'Delete',
+      onDelete: () => removal.mutate(threadId, { onSuccess: closeScreen }),
     });
-    if (isConfirmed) {
-      removal.mutate(threadId, { onSuccess: closeScreen });
-    }
   }
 
   if (isChoosingPhoto) {
@@ -81,7 +73,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
           <IconButton
             icon="delete-outline"
             label="Delete chat"
-            onPress={confirmDeletion}
+            onPress={requestChatDeletion}
           />
         ) : null
       }
@@ -104,7 +96,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
             <MessageList
               messages={messages}
               sender={sender}
-              onOldestReached={loadOlderMessages}
+              onOldestReached={createPageLoader(messagesQuery)}
             />
           ) : (
             <ChatIntroduction kind={kind} attachment={attachment} />

@@ -6,7 +6,7 @@ import {
   useRemoveAttachment,
 } from '../../../contexts/queries/attachments';
 import { usePalette } from '../../../contexts/theme';
-import { useConfirm } from '../../../controls/ConfirmProvider';
+import { useConfirmDeletion } from '../../../controls/ConfirmProvider';
 import { IconButton } from '../../../controls/IconButton';
 import { PhotoButtons } from '../../../controls/PhotoButtons';
 import { Section } from '../../../controls/Section';
@@ -20,22 +20,17 @@ import { PhotoViewer } from './PhotoViewer';
 
 function Thumbnail({ photo, name }: { photo: Attachment; name: string }) {
   const palette = usePalette();
-  const requestConfirmation = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { mutate: removeAttachment } = useRemoveAttachment();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const path = getMediaPath(photo.fileName);
 
-  async function confirmDeletion() {
-    const message = 'It is removed from this session.';
-    if (
-      await requestConfirmation({
-        title: 'Delete photo?',
-        message,
-        confirmLabel: 'Delete',
-      })
-    ) {
-      removeAttachment(photo.id);
-    }
+  function requestPhotoDeletion() {
+    confirmDeletion({
+      label: 'Delete photo',
+      message: 'It is removed from this session.',
+      onDelete: () => removeAttachment(photo.id),
+    });
   }
 
   return (
@@ -51,7 +46,7 @@ function Thumbnail({ photo, name }: { photo: Attachment; name: string }) {
           icon="delete-outline"
           color="bad"
           label={`Delete ${name}`}
-          onPress={confirmDeletion}
+          onPress={requestPhotoDeletion}
         />
       </View>
       {isViewerOpen && (

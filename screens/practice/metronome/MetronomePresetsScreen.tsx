@@ -5,7 +5,7 @@ import {
   useRemoveMetronomePreset,
 } from '../../../contexts/queries/metronomePresets';
 import { Button } from '../../../controls/Button';
-import { useConfirm } from '../../../controls/ConfirmProvider';
+import { useConfirmDeletion } from '../../../controls/ConfirmProvider';
 import { EmptyState } from '../../../controls/EmptyState';
 import { IconButton } from '../../../controls/IconButton';
 import { RecordList } from '../../../controls/RecordList';
@@ -25,7 +25,7 @@ export default function MetronomePresetsScreen({
   const metronome = useMetronome();
   const presetsQuery = useMetronomePresets();
   const { mutate: removePreset } = useRemoveMetronomePreset();
-  const requestConfirmation = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function loadPreset(preset: MetronomePreset) {
@@ -33,15 +33,12 @@ export default function MetronomePresetsScreen({
     navigation.goBack();
   }
 
-  async function confirmRemoval({ id, name }: MetronomePreset) {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete preset?',
+  function requestPresetDeletion({ id, name }: MetronomePreset) {
+    confirmDeletion({
+      label: 'Delete preset',
       message: `“${name}” will be removed from your presets.`,
-      confirmLabel: 'Delete',
+      onDelete: () => removePreset(id),
     });
-    if (isConfirmed) {
-      removePreset(id);
-    }
   }
 
   return (
@@ -68,7 +65,7 @@ export default function MetronomePresetsScreen({
                 icon="delete-outline"
                 color="bad"
                 label={`Delete ${preset.name}`}
-                onPress={() => confirmRemoval(preset)}
+                onPress={() => requestPresetDeletion(preset)}
               />
             }
           />
