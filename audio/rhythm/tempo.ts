@@ -1,6 +1,8 @@
+import { clamp } from '../statistics';
+
 export const MIN_BPM = 20;
 export const MAX_BPM = 300;
 
 export function clampBpm(bpm: number): number {
-  return Math.min(MAX_BPM, Math.max(MIN_BPM, bpm));
+  return clamp(bpm, MIN_BPM, MAX_BPM);
 }

@@ -1,6 +1,7 @@
 import { createId } from '../../model/createId';
 import type { DocumentPicker } from '../../services/DocumentPicker';
 import type { FilePath } from '../../services/FileStore';
+import { getTempPath } from '../../services/media';
 import type { PhotoPicker } from '../../services/PhotoPicker';
 import { getSimulation } from '../simulation';
 import { writeBlob } from './browserFileStore';
@@ -18,7 +19,7 @@ function chooseFile(accept: string): Promise<File | null> {
 }
 
 async function copyToCache(file: File, extension: string): Promise<FilePath> {
-  const path: FilePath = `cache/temp/${createId()}.${extension}`;
+  const path = getTempPath(`${createId()}.${extension}`);
   await writeBlob(
     path,
     new Blob([await file.arrayBuffer()], { type: file.type }),

@@ -3,6 +3,7 @@ import { toByteArray } from 'base64-js';
 import { strFromU8 } from 'fflate';
 import { createId } from '../../model/createId';
 import type { FilePath, FileStore } from '../FileStore';
+import { getTempPath } from '../media';
 import {
   getParentDirectory,
   parseFileUri,
@@ -99,7 +100,7 @@ export async function moveToTempDirectory(
   fileUri: string,
   extension: string,
 ): Promise<FilePath> {
-  const path: FilePath = `cache/temp/${createId()}.${extension}`;
+  const path = getTempPath(`${createId()}.${extension}`);
   await fs.moveFile(parseFileUri(fileUri), await prepareDestination(path));
   return path;
 }
