@@ -3,5 +3,4 @@ export interface KeyValueStore {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   /** Writes all entries atomically. */
   setMany(entries: Record<string, string>): Promise<void>;
-  clear(): Promise<void>;
 }

@@ -29,9 +29,6 @@ const keyValueStore: KeyValueStore = {
       localStorage.setItem(key, value),
     );
   },
-  async clear() {
-    localStorage.clear();
-  },
 };
 
 // A developer's screen need not stay on.

@@ -7,7 +7,6 @@ export function createMemoryKeyValueStore(initialEntries = {}) {
     async setMany(entries: Record<string, string>) {
       Object.entries(entries).forEach(([key, value]) => values.set(key, value));
     },
-    clear: async () => values.clear(),
   };
 }
 
